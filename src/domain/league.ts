@@ -1,0 +1,82 @@
+import { findTeam } from './game/teams';
+import type { Game } from './game/types';
+import { compareNames } from './names';
+import type { Tournament } from './tournament/types';
+
+export interface Player {
+  readonly id: string;
+  readonly name: string;
+  readonly createdAt: number;
+  readonly archived: boolean;
+}
+
+export interface Table {
+  readonly id: string;
+  readonly name: string;
+  /** Relative to the document directory, whose absolute path changes when iOS updates the app. */
+  readonly photoUri: string | null;
+  /** Live Mode rotates the photo by 90 degrees. */
+  readonly isPhotoRotated: boolean;
+  readonly createdAt: number;
+  readonly deleted: boolean;
+}
+
+export interface SheetImport {
+  readonly id: string;
+  readonly fileName: string;
+  readonly createdAt: number;
+  readonly createdPlayerIds: readonly string[];
+  readonly createdTableIds: readonly string[];
+}
+
+/** An immutable snapshot of everything except actions. Unchanged parts keep their identity. */
+export interface League {
+  readonly players: ReadonlyMap<string, Player>;
+  readonly tables: ReadonlyMap<string, Table>;
+  readonly tournaments: ReadonlyMap<string, Tournament>;
+  readonly imports: ReadonlyMap<string, SheetImport>;
+  /** Oldest first. */
+  readonly games: readonly Game[];
+}
+
+export function compareGames(first: Game, second: Game): number {
+  return first.sortKey - second.sortKey || (first.id < second.id ? -1 : 1);
+}
+
+export function listActivePlayers(league: League): Player[] {
+  return [...league.players.values()].filter((player) => !player.archived);
+}
+
+export function listActiveTables(league: League): Table[] {
+  return [...league.tables.values()].filter((table) => !table.deleted).sort(compareNames);
+}
+
+export function listPlayerGames(games: readonly Game[], playerId: string): Game[] {
+  return games.filter((game) => findTeam(game.lineup, playerId) !== undefined);
+}
+
+/** Active players, ordered by their latest game or, without one, their creation. */
+export function listPlayersByRecency(league: League): Player[] {
+  const latestSortKeys = new Map<string, number>();
+  for (const { lineup, sortKey } of league.games) {
+    for (const playerId of lineup.A) latestSortKeys.set(playerId, sortKey);
+    for (const playerId of lineup.B) latestSortKeys.set(playerId, sortKey);
+  }
+  const getRecency = (player: Player) => latestSortKeys.get(player.id) ?? player.createdAt;
+  return listActivePlayers(league).sort(
+    (first, second) => getRecency(second) - getRecency(first) || compareNames(first, second),
+  );
+}
+
+export function findActiveTable(
+  tables: League['tables'],
+  tableId: string | null,
+): Table | undefined {
+  const table = tableId === null ? undefined : tables.get(tableId);
+  return table?.deleted ? undefined : table;
+}
+
+export function getTableLabel(tables: League['tables'], tableId: string | null): string {
+  if (tableId === null) return 'No table';
+  return findActiveTable(tables, tableId)?.name ?? 'Deleted table';
+}

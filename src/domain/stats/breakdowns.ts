@@ -1,0 +1,66 @@
+import { findTeam, type Team } from '../game/teams';
+import type { Game } from '../game/types';
+import { findActiveTable, type League, type Player, type Table } from '../league';
+import { compareNames, type Named } from '../names';
+import type { WinRecord } from './rates';
+
+export const MIN_SHARED_GAMES = 2;
+const MAX_BEST_ENTRIES = 5;
+
+/** A player's record with one teammate, against one opponent or on one table. */
+export interface BreakdownEntry<Subject> extends WinRecord {
+  readonly subject: Subject;
+}
+
+/** Sums the player's finished games by each subject that `listSubjects` returns for a game. */
+export function groupWinRecords<Subject>(
+  games: readonly Game[],
+  playerId: string,
+  listSubjects: (game: Game, team: Team) => (Subject | undefined)[],
+): BreakdownEntry<Subject>[] {
+  const entries = new Map<Subject, BreakdownEntry<Subject>>();
+  for (const game of games) {
+    const team = findTeam(game.lineup, playerId);
+    if (!team || game.status !== 'Finished') continue;
+    for (const subject of listSubjects(game, team)) {
+      if (subject === undefined) continue;
+      const record = entries.get(subject) ?? { games: 0, wins: 0 };
+      entries.set(subject, {
+        subject,
+        games: record.games + 1,
+        wins: record.wins + Number(game.winner === team),
+      });
+    }
+  }
+  return [...entries.values()];
+}
+
+function selectBestEntries<Subject extends Named>(
+  entries: BreakdownEntry<Subject>[],
+): BreakdownEntry<Subject>[] {
+  return entries
+    .filter((entry) => entry.games >= MIN_SHARED_GAMES)
+    .sort(
+      (first, second) =>
+        second.wins / second.games - first.wins / first.games ||
+        second.games - first.games ||
+        compareNames(first.subject, second.subject),
+    )
+    .slice(0, MAX_BEST_ENTRIES);
+}
+
+export function listBestTeammates(league: League, playerId: string): BreakdownEntry<Player>[] {
+  return selectBestEntries(
+    groupWinRecords(league.games, playerId, (game, team) =>
+      game.lineup[team].filter((id) => id !== playerId).map((id) => league.players.get(id)),
+    ),
+  );
+}
+
+export function listBestTables(league: League, playerId: string): BreakdownEntry<Table>[] {
+  return selectBestEntries(
+    groupWinRecords(league.games, playerId, (game) => [
+      findActiveTable(league.tables, game.tableId),
+    ]),
+  );
+}

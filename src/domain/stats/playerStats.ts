@@ -1,0 +1,81 @@
+import { memoizeByIdentity } from '../memoize';
+import { EMPTY_PLAYER_TALLY, getPlayerTally } from '../game/scoring';
+import { TEAMS } from '../game/teams';
+import type { ThrowKind } from '../game/throwKinds';
+import type { Game, PlayerTally } from '../game/types';
+
+type Mutable<T> = { -readonly [Key in keyof T]: Mutable<T[Key]> };
+
+export interface PlayerStats {
+  /** Finished games. */
+  readonly games: number;
+  readonly wins: number;
+  /** Finished games that record who scored. */
+  readonly pointGames: number;
+  /** Finished games that record every throw. */
+  readonly throwGames: number;
+  /** Abandoned and in-progress games. */
+  readonly unfinishedGames: number;
+  readonly finishedTally: PlayerTally;
+  /** Covers games of every status. */
+  readonly overallTally: PlayerTally;
+}
+
+function createEmptyStats(): Mutable<PlayerStats> {
+  return {
+    games: 0,
+    wins: 0,
+    pointGames: 0,
+    throwGames: 0,
+    unfinishedGames: 0,
+    finishedTally: { ...EMPTY_PLAYER_TALLY, kindCounts: {} },
+    overallTally: { ...EMPTY_PLAYER_TALLY, kindCounts: {} },
+  };
+}
+
+function addTally(total: Mutable<PlayerTally>, tally: PlayerTally): void {
+  total.throws += tally.throws;
+  total.validThrows += tally.validThrows;
+  total.points += tally.points;
+  total.catchChances += tally.catchChances;
+  let kind: ThrowKind;
+  for (kind in tally.kindCounts) {
+    total.kindCounts[kind] = (total.kindCounts[kind] ?? 0) + (tally.kindCounts[kind] ?? 0);
+  }
+}
+
+function addGame(
+  stats: Mutable<PlayerStats>,
+  game: Game,
+  tally: PlayerTally,
+  isWinner: boolean,
+): void {
+  addTally(stats.overallTally, tally);
+  if (game.status !== 'Finished') {
+    stats.unfinishedGames += 1;
+    return;
+  }
+  addTally(stats.finishedTally, tally);
+  stats.games += 1;
+  if (isWinner) stats.wins += 1;
+  if (game.rules.recording !== 'resultOnly') stats.pointGames += 1;
+  if (game.rules.recording === 'everyThrow') stats.throwGames += 1;
+}
+
+const sumStatsByPlayer = memoizeByIdentity((games: readonly Game[]) => {
+  const statsByPlayer = new Map<string, Mutable<PlayerStats>>();
+  for (const game of games) {
+    for (const team of TEAMS) {
+      for (const playerId of game.lineup[team]) {
+        const stats = statsByPlayer.get(playerId) ?? createEmptyStats();
+        addGame(stats, game, getPlayerTally(game, playerId), game.winner === team);
+        statsByPlayer.set(playerId, stats);
+      }
+    }
+  }
+  return statsByPlayer;
+});
+
+export function getPlayerStats(games: readonly Game[], playerId: string): PlayerStats {
+  return sumStatsByPlayer(games).get(playerId) ?? createEmptyStats();
+}

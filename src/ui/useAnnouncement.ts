@@ -1,0 +1,7 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Reads `message` out to a screen reader whenever it changes. */
+export function useAnnouncement(message: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+}

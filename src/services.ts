@@ -14,15 +14,17 @@ export interface IdSource {
   createId(): string;
 }
 
-/** Stores table photos by file name. */
+export const PHOTO_DIRECTORY = 'table-photos';
+
+/** Stores table photos. Paths are relative to the document directory, under `PHOTO_DIRECTORY`. */
 export interface PhotoStore {
-  savePhoto(name: string, jpeg: Uint8Array): Promise<void>;
+  savePhoto(path: string, jpeg: Uint8Array): Promise<void>;
   /** Resolves to null if the file is missing. */
-  readPhoto(name: string): Promise<Uint8Array | null>;
+  readPhoto(path: string): Promise<Uint8Array | null>;
   /** Resolves to a URI for an Image, or to null if the file is missing. */
-  getPhotoUri(name: string): Promise<string | null>;
+  getPhotoUri(path: string): Promise<string | null>;
   /** Succeeds if the file is already missing. */
-  deletePhoto(name: string): Promise<void>;
+  deletePhoto(path: string): Promise<void>;
   listPhotos(): Promise<string[]>;
 }
 
@@ -49,7 +51,6 @@ export interface Haptics {
 }
 
 export interface Speech {
-  /** Interrupts the current utterance instead of queueing behind it. */
   speakText(text: string): void;
   stopSpeech(): void;
 }

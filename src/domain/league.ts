@@ -1,5 +1,6 @@
+import { DEFAULT_RULES } from './game/rules';
 import { findTeam } from './game/teams';
-import type { Game } from './game/types';
+import type { Game, GameSetup } from './game/types';
 import { compareNames } from './names';
 import type { Tournament } from './tournament/types';
 
@@ -74,6 +75,15 @@ export function findActiveTable(
 ): Table | undefined {
   const table = tableId === null ? undefined : tables.get(tableId);
   return table?.deleted ? undefined : table;
+}
+
+/** The setup that plays `game` again. A result-only game has no playable rules of its own. */
+export function getRepeatSetup(tables: League['tables'], game: Game): GameSetup {
+  return {
+    lineup: game.lineup,
+    tableId: findActiveTable(tables, game.tableId)?.id ?? null,
+    rules: game.rules.recording === 'resultOnly' ? DEFAULT_RULES : game.rules,
+  };
 }
 
 export function getTableLabel(tables: League['tables'], tableId: string | null): string {

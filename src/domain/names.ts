@@ -70,6 +70,13 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+/** Keeps both ends of the name, because either may be what distinguishes two players. */
+export function abbreviateName(name: string): string {
+  const graphemes = [...splitGraphemes(name)];
+  if (graphemes.length <= 11) return name;
+  return `${graphemes.slice(0, 7).join('')}…${graphemes.slice(-3).join('')}`;
+}
+
 function areKeysSimilar(first: string, second: string): boolean {
   const shorterLength = Math.min(first.length, second.length);
   const maxDistance = shorterLength >= 8 ? 2 : shorterLength >= 3 ? 1 : 0;

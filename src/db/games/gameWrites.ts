@@ -9,24 +9,28 @@ import { remapPlayers } from '../../domain/game/remapPlayers';
 import type { Rules } from '../../domain/game/rules';
 import { listPlayerIds } from '../../domain/game/teams';
 import type { Action, Game, GameSetup } from '../../domain/game/types';
-import { commitChanges, fetchIds, matchAnyOf, type RowChange } from '../rows';
+import { playerCodec } from '../codecs';
+import { commitChanges, fetchEntityMap, matchAnyOf, type RowChange } from '../rows';
 import type { Store } from '../store';
 import { prepareGameInsert, prepareGameReplace, prepareGameUpdate } from './gameChanges';
 import { fetchGame, fetchGamesWithActions, fetchLog } from './gameReads';
 
-/** WatermelonDB has no foreign keys, and a form can outlive a player that it refers to. */
-export async function assertPlayersExist(
+/** A form or a rematch can refer to a player who has since been deleted or archived. */
+export async function assertPlayersActive(
   store: Store,
   playerIds: readonly string[],
 ): Promise<void> {
-  const storedIds = await fetchIds(store.database, 'players', matchAnyOf('id', playerIds));
-  if (playerIds.some((id) => !storedIds.includes(id))) {
-    throw new UserFacingError('One of these players was deleted');
+  const players = await fetchEntityMap(store.database, playerCodec, matchAnyOf('id', playerIds));
+  for (const playerId of playerIds) {
+    const player = players.get(playerId);
+    if (!player) throw new UserFacingError('One of these players was deleted');
+    if (player.archived)
+      throw new UserFacingError(`${player.name} is archived. Restore them first.`);
   }
 }
 
 export async function prepareNewGame(store: Store, game: Game): Promise<RowChange[]> {
-  await assertPlayersExist(store, listPlayerIds(game.lineup));
+  await assertPlayersActive(store, listPlayerIds(game.lineup));
   return prepareGameInsert(store, { game, actions: [] });
 }
 
@@ -89,7 +93,7 @@ export function replacePlayer(
   newPlayerId: string,
 ): Promise<void> {
   return store.database.write(async () => {
-    await assertPlayersExist(store, [newPlayerId]);
+    await assertPlayersActive(store, [newPlayerId]);
     await commitChanges(
       store.database,
       await preparePlayerReplacement(store, [gameId], oldPlayerId, newPlayerId),

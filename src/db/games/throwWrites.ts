@@ -55,12 +55,13 @@ export function recordNextThrow(
 export function undoThrow(store: Store, gameId: string): Promise<LogChange> {
   return store.database.write(async () => {
     const log = await fetchLog(store.database, gameId);
-    const action = log.at(-1);
-    if (!action) throw new UserFacingError('Nothing to undo');
+    const lastAction = log.at(-1);
+    if (!lastAction) throw new UserFacingError('Nothing to undo');
+    const action = { ...lastAction, undone: true };
     const game = removeLastThrow(await fetchGame(store.database, gameId), log);
     const redoable = store.redoStack.value.filter((undone) => undone.gameId === gameId);
     await commitChanges(store.database, [
-      prepareUpdate(actionCodec, { ...action, undone: true }),
+      prepareUpdate(actionCodec, action),
       prepareGameUpdate(store, game),
     ]);
     store.redoStack.next([...redoable, action]);

@@ -1,19 +1,20 @@
+import { PHOTO_DIRECTORY } from '../../services';
 import { tableCodec } from '../codecs';
 import { fetchEntities } from '../rows';
 import type { Store } from '../store';
 
 /** Every photo gets a new file name, so a failed write never damages a referenced file. */
 export async function saveNewPhoto(store: Store, jpeg: Uint8Array): Promise<string> {
-  const name = `${store.ids.createId()}.jpg`;
-  await store.photoStore.savePhoto(name, jpeg);
-  return name;
+  const path = `${PHOTO_DIRECTORY}/${store.ids.createId()}.jpg`;
+  await store.photoStore.savePhoto(path, jpeg);
+  return path;
 }
 
 async function deleteUnreferencedPhotos({ database, photoStore }: Store): Promise<void> {
   const tables = await fetchEntities(database, tableCodec);
-  const referencedNames = new Set(tables.map((table) => table.photoUri));
-  for (const name of await photoStore.listPhotos()) {
-    if (!referencedNames.has(name)) await photoStore.deletePhoto(name);
+  const referencedPaths = new Set(tables.map((table) => table.photoUri));
+  for (const path of await photoStore.listPhotos()) {
+    if (!referencedPaths.has(path)) await photoStore.deletePhoto(path);
   }
 }
 

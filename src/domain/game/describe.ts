@@ -1,8 +1,10 @@
 import { formatDate, formatDateTime } from '../format';
+import { abbreviateName } from '../names';
 import { getThrowPoints, listEnabledHouseKinds, type Rules } from './rules';
 import { getOpposingTeam, type Team } from './teams';
 import { THROW_KINDS } from './throwKinds';
 import type { Game, GameStatus, Score, Throw, ThrowOutcome } from './types';
+import { listTeamsAtGamePoint } from './winning';
 
 export type PlayerNames = ReadonlyMap<string, { readonly name: string }>;
 
@@ -16,12 +18,23 @@ export function getPlayerName(players: PlayerNames, playerId: string): string {
   return players.get(playerId)?.name ?? 'Unknown player';
 }
 
+/** For labels in which a long name would push out the words around it. */
+export function abbreviateNames(players: PlayerNames): PlayerNames {
+  return new Map([...players].map(([id, { name }]) => [id, { name: abbreviateName(name) }]));
+}
+
 export function joinPlayerNames(players: PlayerNames, playerIds: readonly string[]): string {
   return playerIds.map((id) => getPlayerName(players, id)).join(' & ');
 }
 
 export function formatScore(score: Score, firstTeam: Team = 'A'): string {
   return `${score[firstTeam]}–${score[getOpposingTeam(firstTeam)]}`;
+}
+
+/** The score as it is spoken. */
+export function describeScore(game: Game): string {
+  const suffix = listTeamsAtGamePoint(game).length > 0 ? '. Game point' : '';
+  return `Team A ${game.score.A}, Team B ${game.score.B}${suffix}`;
 }
 
 export function describeWin(score: Score, winner: Team): string {

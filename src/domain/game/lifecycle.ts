@@ -97,6 +97,9 @@ export function changeRules(game: Game, log: readonly Throw[], rules: Rules): Ga
   const lockReason = getRulesLockReason(game);
   if (lockReason) throw new UserFacingError(lockReason);
 
+  if (rules.recording !== game.rules.recording && log.length > 0) {
+    throw new UserFacingError('Points only cannot be switched on or off after the first throw');
+  }
   const disabledThrow = log.find((thrown) => !isKindEnabled(rules, thrown.type));
   if (disabledThrow) {
     throw new UserFacingError(

@@ -6,14 +6,18 @@ import type { Game, Throw, ThrowOutcome } from './types';
 
 const NOT_IN_GAME_MESSAGE = 'That player is not in this game';
 
+export function getPlayerTeam(game: Game, playerId: string): Team {
+  const team = findTeam(game.lineup, playerId);
+  if (!team) throw new UserFacingError(NOT_IN_GAME_MESSAGE);
+  return team;
+}
+
 export function createThrow(
   game: Game,
   throwerId: string,
   { type, catcherId }: ThrowOutcome,
 ): Throw {
-  const team = findTeam(game.lineup, throwerId);
-  if (!team) throw new UserFacingError(NOT_IN_GAME_MESSAGE);
-  return { type, throwerId, catcherId, team };
+  return { type, throwerId, catcherId, team: getPlayerTeam(game, throwerId) };
 }
 
 export function createTeamPoint(team: Team): Throw {

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { replacePlayer, replaceTable } from '../../db/games/gameWrites';
+import { reopenGame } from '../../db/games/revisionWrites';
+import { getPlayerName } from '../../domain/game/describe';
+import { listPlayerIds } from '../../domain/game/teams';
+import type { Game } from '../../domain/game/types';
+import type { League } from '../../domain/league';
+import { ActionRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/overlay/Sheet';
+import { Section } from '../../ui/Section';
+import { useStackNavigation } from '../routes';
+import { PlayerPicker } from '../setup/PlayerPicker';
+import { TableField } from '../setup/TableField';
+import { useStore } from '../shared/appContext';
+import { useConfirmWarnings, useRunTask } from '../shared/useTask';
+
+interface EditGameSheetProps {
+  league: League;
+  game: Game;
+  onClose: () => void;
+}
+
+function ReplacePlayerSheet({
+  league,
+  game,
+  playerId,
+  onClose,
+}: EditGameSheetProps & { playerId: string }) {
+  const store = useStore();
+  const runTask = useRunTask();
+
+  async function saveReplacement(newPlayerId: string) {
+    await replacePlayer(store, game.id, playerId, newPlayerId);
+    onClose();
+  }
+
+  return (
+    <Sheet title={`Replace ${getPlayerName(league.players, playerId)}`} onClose={onClose}>
+      <Section note="The player you pick takes over every throw and catch in this game.">
+        <PlayerPicker
+          league={league}
+          excludedIds={listPlayerIds(game.lineup)}
+          onPick={(id) => runTask(() => saveReplacement(id))}
+        />
+      </Section>
+    </Sheet>
+  );
+}
+
+export function EditGameSheet({ league, game, onClose }: EditGameSheetProps) {
+  const store = useStore();
+  const navigation = useStackNavigation();
+  const runTask = useRunTask();
+  const confirmReopen = useConfirmWarnings({ title: 'Reopen this game?', confirmLabel: 'Reopen' });
+  const [replacedId, setReplacedId] = useState<string>();
+
+  async function reopenAndResume() {
+    if (await reopenGame(store, game.id, confirmReopen))
+      navigation.replace('Live', { gameId: game.id });
+  }
+
+  if (replacedId !== undefined) {
+    return (
+      <ReplacePlayerSheet league={league} game={game} playerId={replacedId} onClose={onClose} />
+    );
+  }
+  return (
+    <Sheet title="Edit game" onClose={onClose}>
+      {game.status !== 'InProgress' && game.rules.recording !== 'resultOnly' && (
+        <ActionRow
+          icon="undo"
+          title="Reopen game"
+          subtitle="Goes back to Live Mode"
+          onPress={() => runTask(reopenAndResume)}
+        />
+      )}
+      {listPlayerIds(game.lineup).map((playerId) => (
+        <ActionRow
+          key={playerId}
+          icon="players"
+          title={`Replace ${getPlayerName(league.players, playerId)}`}
+          onPress={() => setReplacedId(playerId)}
+        />
+      ))}
+      <Section title="Table">
+        <TableField
+          league={league}
+          value={game.tableId}
+          onChange={(tableId) => runTask(() => replaceTable(store, game.id, tableId))}
+        />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { listPlayerGames } from '../../domain/league';
+import { listBestTables, listBestTeammates, MIN_SHARED_GAMES } from '../../domain/stats/breakdowns';
+import { formatFigure, RANK_SCORE_FIGURE } from '../../domain/stats/figures';
+import { getPlayerStats } from '../../domain/stats/playerStats';
+import { MIN_RANKED_GAMES } from '../../domain/stats/standings';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import type { ScreenProps } from '../routes';
+import { DeletedScreen, LoadingScreen } from '../shared/FallbackScreens';
+import { useLeague } from '../shared/useQuery';
+import { GamesPlayed } from './GamesPlayed';
+import { PlayerBoard } from './PlayerBoard';
+import { PlayerHeaderActions } from './PlayerHeaderActions';
+import { TotalsGrid } from './TotalsGrid';
+import { WinRecordRows } from './WinRecordRows';
+
+const TITLE = 'Player';
+
+export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDetail'>) {
+  const league = useLeague();
+  if (!league) return <LoadingScreen title={TITLE} />;
+  const player = league.players.get(route.params.playerId);
+  if (!player) return <DeletedScreen title={TITLE} />;
+
+  const stats = getPlayerStats(league.games, player.id);
+  const games = listPlayerGames(league.games, player.id);
+  const rankScore = {
+    ...RANK_SCORE_FIGURE,
+    value: formatFigure(RANK_SCORE_FIGURE, stats),
+    isProvisional: stats.throwGames < MIN_RANKED_GAMES,
+  };
+  return (
+    <Screen title={TITLE} headerActions={<PlayerHeaderActions league={league} player={player} />}>
+      <ScrollBody>
+        <PlayerBoard player={player} headlines={[rankScore]} />
+        <TotalsGrid stats={stats} />
+        <WinRecordRows
+          title="Best teammates"
+          emptyNote={`Needs ${MIN_SHARED_GAMES} finished games with the same teammate.`}
+          entries={listBestTeammates(league, player.id)}
+          onSelect={({ id }) => navigation.push('PlayerDetail', { playerId: id })}
+        />
+        <WinRecordRows
+          title="Best tables"
+          emptyNote={`Needs ${MIN_SHARED_GAMES} finished games on the same table.`}
+          entries={listBestTables(league, player.id)}
+        />
+        <GamesPlayed league={league} playerId={player.id} games={games} />
+      </ScrollBody>
+    </Screen>
+  );
+}

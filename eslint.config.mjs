@@ -62,7 +62,7 @@ const ALLOWED_IMPORTS = {
   ui: [],
   db: ['domain'],
   screens: ['db', 'domain', 'ui'],
-  phone: ['db'],
+  phone: ['db', 'domain'],
 };
 
 const layerZones = LAYERS.map((layer) => ({

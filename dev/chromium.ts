@@ -4,7 +4,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function getChromiumLaunchOptions() {
   const executablePath =
-    process.env.CHROMIUM_PATH ??
+    (process.env.CHROMIUM_PATH as string | undefined) ??
     EXECUTABLE_NAMES.map((name) => findExecutable(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new Error(

@@ -12,7 +12,7 @@ export function createBrowserServices(query: URLSearchParams): Services {
   const dbName = sample ? `sample-${sample.sizeName}-${sample.seed}` : 'league';
   const services: Services = {
     async openDatabaseAdapter() {
-      const adapter = openLokiAdapter(dbName);
+      const adapter = await openLokiAdapter(dbName);
       if (sample) await populateIfEmpty(services, adapter, sample);
       return adapter;
     },
@@ -41,7 +41,9 @@ export function createBrowserServices(query: URLSearchParams): Services {
     },
     viewCapture: {
       async capturePng(view) {
-        const response = await fetch(await captureRef(view, { format: 'png', result: 'data-uri' }));
+        const response = await fetch(
+          await captureRef({ current: view }, { format: 'png', result: 'data-uri' }),
+        );
         return readBlob(await response.blob());
       },
     },

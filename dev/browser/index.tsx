@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../../src/App';
 import { createBrowserServices } from './browserServices';
+import { preventFlings } from './preventFlings';
 
 const services = createBrowserServices(new URLSearchParams(location.search));
 const isDesktop = matchMedia('(pointer: fine)').matches;
@@ -22,4 +23,5 @@ const styles = StyleSheet.create({
   phoneColumn: { maxWidth: 430, maxHeight: 932 },
 });
 
+preventFlings();
 registerRootComponent(BrowserApp);

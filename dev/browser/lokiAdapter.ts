@@ -2,6 +2,7 @@ import type { DatabaseAdapter, RawRecord } from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
+import IndexedDbStorage from 'lokijs/src/incremental-indexeddb-adapter';
 import { IncompatibleDatabaseError } from '../../src/db/errors';
 import { migrations, schema } from '../../src/db/schema';
 
@@ -39,6 +40,22 @@ class DurableLokiAdapter extends LokiJSAdapter {
   }
 }
 
+/** WatermelonDB resets both an empty database and one of an unknown version. Only the first is safe. */
+class NonDeletingStorage extends IndexedDbStorage {
+  private isEmpty = false;
+
+  override loadDatabase(dbName: string, callback: (stored: unknown) => void): void {
+    super.loadDatabase(dbName, (stored) => {
+      this.isEmpty = !stored;
+      callback(stored);
+    });
+  }
+
+  override deleteDatabase(dbName: string, callback: (error?: Error) => void): void {
+    callback(this.isEmpty ? undefined : new IncompatibleDatabaseError(dbName, schema.version));
+  }
+}
+
 /** Two tabs would overwrite each other's saves, so the newer tab takes the database over. */
 function acquireDatabaseLock(dbName: string): void {
   navigator.locks
@@ -48,20 +65,20 @@ function acquireDatabaseLock(dbName: string): void {
     });
 }
 
-export function openLokiAdapter(dbName: string): DatabaseAdapter {
-  // Loki erases a database of a newer version while opening it, so the version is kept outside.
-  const versionKey = `${dbName}:schemaVersion`;
-  if (Number(localStorage.getItem(versionKey)) > schema.version) {
-    throw new IncompatibleDatabaseError(dbName, schema.version);
-  }
-  localStorage.setItem(versionKey, String(schema.version));
+export function openLokiAdapter(dbName: string): Promise<DatabaseAdapter> {
   acquireDatabaseLock(dbName);
-  return new DurableLokiAdapter({
-    dbName,
-    schema,
-    migrations,
-    useWebWorker: false,
-    useIncrementalIndexedDB: true,
-    extraLokiOptions: { autosave: false },
+  const extraLokiOptions = { autosave: false, adapter: new NonDeletingStorage() };
+  return new Promise((resolve, reject) => {
+    const adapter = new DurableLokiAdapter({
+      dbName,
+      schema,
+      migrations,
+      useWebWorker: false,
+      useIncrementalIndexedDB: true,
+      extraLokiOptions,
+      onSetUpError: reject,
+    });
+    // The adapter answers its first call once it is set up.
+    adapter.getLocal('', () => resolve(adapter));
   });
 }

@@ -43,6 +43,6 @@ export const phoneServices: Services = {
   },
   viewCapture: {
     capturePng: async (view) =>
-      fromBase64(await captureRef(view, { format: 'png', result: 'base64' })),
+      fromBase64(await captureRef({ current: view }, { format: 'png', result: 'base64' })),
   },
 };

@@ -1,8 +1,8 @@
-import { memoizeByIdentity } from '../memoize';
 import { EMPTY_PLAYER_TALLY, getPlayerTally } from '../game/scoring';
 import { TEAMS } from '../game/teams';
 import type { ThrowKind } from '../game/throwKinds';
 import type { Game, PlayerTally } from '../game/types';
+import { memoizeByIdentity } from '../memoize';
 
 type Mutable<T> = { -readonly [Key in keyof T]: Mutable<T[Key]> };
 

@@ -32,7 +32,11 @@ const hermesRules = {
   ],
   'no-restricted-properties': [
     'error',
-    ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+    ...MISSING_METHODS.map((property) => ({
+      property,
+      allowObjects: ['z'],
+      message: HERMES_MESSAGE,
+    })),
     ...MISSING_STATIC_MEMBERS.map(([object, property]) => ({
       object,
       property,
@@ -109,8 +113,8 @@ export default defineConfig(
       ],
     },
   },
-  restrictPackages(['src/domain/**'], ['react', 'react-native*', 'expo*', '@nozbe/*']),
-  restrictPackages(['src/db/**'], ['react', 'react-native*', 'expo*']),
+  restrictPackages(['src/domain/**'], ['react', 'react-native*', 'expo', 'expo-*', '@nozbe/*']),
+  restrictPackages(['src/db/**'], ['react', 'react-native*', 'expo', 'expo-*']),
   {
     files: ['src/screens/**'],
     rules: {

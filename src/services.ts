@@ -6,9 +6,6 @@ export interface Clock {
   getTime(): number;
 }
 
-export const ID_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
-export const ID_LENGTH = 16;
-
 export interface IdSource {
   /** Returns `ID_LENGTH` characters of `ID_ALPHABET`. */
   createId(): string;

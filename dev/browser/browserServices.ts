@@ -1,6 +1,7 @@
 import { customAlphabet } from 'nanoid';
 import { captureRef } from 'react-native-view-shot';
-import { ID_ALPHABET, ID_LENGTH, type Services } from '../../src/services';
+import { ID_ALPHABET, ID_LENGTH } from '../../src/domain/ids';
+import type { Services } from '../../src/services';
 import { chooseFile, downloadFile, readBlob } from './files';
 import { openLokiAdapter } from './lokiAdapter';
 import { photoPicker } from './photoPicker';

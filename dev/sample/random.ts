@@ -1,6 +1,6 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 import { requireValue } from '../../src/domain/errors';
-import { ID_ALPHABET, ID_LENGTH } from '../../src/services';
+import { ID_ALPHABET, ID_LENGTH } from '../../src/domain/ids';
 
 const FLOAT_RESOLUTION = 2 ** 30;
 

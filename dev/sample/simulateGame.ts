@@ -45,7 +45,7 @@ export function simulateGame(
     const throwerId = getNextThrowerId(game);
     const thrown = createThrow(game, throwerId, simulateOutcome(game, throwerId, getSkill, random));
     const createdAt = game.sortKey + game.nextSeq * THROW_INTERVAL_MS;
-    actions.push(createAction(random.createId(), game.id, game.nextSeq, { ...thrown, createdAt }));
+    actions.push(createAction(game.id, game.nextSeq, { ...thrown, createdAt }));
     game = appendThrow(game, thrown);
   }
   return { game, actions };

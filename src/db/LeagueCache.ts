@@ -18,19 +18,18 @@ const LEAGUE_COLLECTIONS: CollectionName[] = [
 ];
 const GAMES_PER_QUERY = 200;
 
-/** Loads the league on first use, then refetches only what committed batches have changed. */
+/** Loads the league on first use, then refetches only the records that batches have changed. */
 export class LeagueCache {
   private snapshot: League | undefined;
-  private pendingRefresh: Promise<League> | undefined;
-  private staleCollections = new Set<CollectionName>();
-  private staleGameIds = new Set<string>();
+  private pendingRefresh: Promise<void> | undefined;
+  private staleIds = new Map<CollectionName, Set<string>>();
 
   constructor(private readonly database: Database) {
     for (const name of LEAGUE_COLLECTIONS) {
       database.get(name).changes.subscribe((changes) => {
-        this.staleCollections.add(name);
-        if (name !== 'games') return;
-        for (const { record } of changes) this.staleGameIds.add(record.id);
+        const ids = this.staleIds.get(name) ?? new Set();
+        for (const { record } of changes) ids.add(record.id);
+        this.staleIds.set(name, ids);
       });
     }
   }
@@ -41,17 +40,14 @@ export class LeagueCache {
 
   /** Returns the snapshot if it is current, so that a screen can render on its first frame. */
   peekLeague(): League | undefined {
-    return this.pendingRefresh || this.staleCollections.size > 0 ? undefined : this.snapshot;
+    return this.pendingRefresh || this.staleIds.size > 0 ? undefined : this.snapshot;
   }
 
   /** Bypasses the work queue: it never delays a throw, and is safe inside `database.write`. */
   async loadLeague(): Promise<League> {
     let league = this.peekLeague();
     while (!league) {
-      this.pendingRefresh ??= this.refreshSnapshot().finally(() => {
-        this.pendingRefresh = undefined;
-      });
-      await this.pendingRefresh;
+      await (this.pendingRefresh ??= this.refreshSnapshot());
       league = this.peekLeague();
     }
     return league;
@@ -63,39 +59,52 @@ export class LeagueCache {
     );
   }
 
-  private async refreshSnapshot(): Promise<League> {
-    const { snapshot: previous, staleCollections, staleGameIds } = this;
-    // If a query fails, the snapshot stays undefined and the next call reloads everything.
-    this.snapshot = undefined;
-    this.staleCollections = new Set();
-    this.staleGameIds = new Set();
+  private async refreshSnapshot(): Promise<void> {
+    const { staleIds } = this;
+    this.staleIds = new Map();
+    try {
+      this.snapshot = await this.fetchLeague(this.snapshot, staleIds);
+    } catch (error) {
+      // `staleIds` is lost, so the next call has to reload everything.
+      this.snapshot = undefined;
+      throw error;
+    } finally {
+      this.pendingRefresh = undefined;
+    }
+  }
 
+  private async fetchLeague(
+    previous: League | undefined,
+    staleIds: ReadonlyMap<CollectionName, ReadonlySet<string>>,
+  ): Promise<League> {
     const refreshMap = async <Name extends CollectionName, Entity>(
       codec: Codec<Name, Entity>,
       cached: ReadonlyMap<string, Entity> | undefined,
-    ) =>
-      cached && !staleCollections.has(codec.collection)
-        ? cached
-        : fetchEntityMap(this.database, codec);
+    ) => {
+      if (!cached) return fetchEntityMap(this.database, codec);
+      const ids = staleIds.get(codec.collection);
+      if (!ids) return cached;
+      const changed = await fetchEntityMap(this.database, codec, matchAnyOf('id', ids));
+      return new Map([...[...cached].filter(([id]) => !ids.has(id)), ...changed]);
+    };
 
     const gameIds = previous
-      ? staleGameIds
+      ? staleIds.get('games')
       : new Set(await fetchIds(this.database, 'games', Q.sortBy('sort_key')));
-    this.snapshot = {
+    const cachedGames = previous?.games ?? [];
+    return {
       players: await refreshMap(playerCodec, previous?.players),
       tables: await refreshMap(tableCodec, previous?.tables),
       tournaments: await refreshMap(tournamentCodec, previous?.tournaments),
       imports: await refreshMap(importCodec, previous?.imports),
-      games: await this.refreshGames(previous?.games ?? [], gameIds),
+      games: gameIds ? await this.refreshGames(cachedGames, gameIds) : cachedGames,
     };
-    return this.snapshot;
   }
 
   private async refreshGames(
     cached: readonly Game[],
     gameIds: ReadonlySet<string>,
-  ): Promise<readonly Game[]> {
-    if (gameIds.size === 0) return cached;
+  ): Promise<Game[]> {
     const games = cached.filter((game) => !gameIds.has(game.id));
     const yieldIfNeeded = createYielder();
     for (const ids of chunk([...gameIds], GAMES_PER_QUERY)) {

@@ -10,13 +10,6 @@ export interface WritePlan {
   readonly warnings: readonly string[];
 }
 
-export function combinePlans(...plans: WritePlan[]): WritePlan {
-  return {
-    changes: plans.flatMap((plan) => plan.changes),
-    warnings: plans.flatMap((plan) => plan.warnings),
-  };
-}
-
 /**
  * Commits a plan once the user has accepted all of its warnings, and resolves to false if they
  * decline. The writer queue is released during the prompt, so the plan is rebuilt afterwards.

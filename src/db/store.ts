@@ -3,6 +3,7 @@ import { BehaviorSubject } from 'rxjs';
 import type { Action } from '../domain/game/types';
 import type { Services } from '../services';
 import { LeagueCache } from './LeagueCache';
+import { RatingCache } from './RatingCache';
 import { createDatabase } from './rows';
 
 export type StoreServices = Pick<Services, 'openDatabaseAdapter' | 'clock' | 'ids' | 'photoStore'>;
@@ -11,6 +12,7 @@ export type StoreServices = Pick<Services, 'openDatabaseAdapter' | 'clock' | 'id
 export interface Store extends Omit<StoreServices, 'openDatabaseAdapter'> {
   readonly database: Database;
   readonly leagueCache: LeagueCache;
+  readonly ratingCache: RatingCache;
   /** Undone actions that can be redone, the next one last. Held in memory only. */
   readonly redoStack: BehaviorSubject<readonly Action[]>;
 }
@@ -22,8 +24,17 @@ export async function openStore({
   photoStore,
 }: StoreServices): Promise<Store> {
   const database = createDatabase(await openDatabaseAdapter());
+  const leagueCache = new LeagueCache(database);
   const redoStack = new BehaviorSubject<readonly Action[]>([]);
   // Any change to a game invalidates the stack. Undo and redo set it again after their own batch.
   database.get('games').changes.subscribe(() => redoStack.next([]));
-  return { database, clock, ids, photoStore, redoStack, leagueCache: new LeagueCache(database) };
+  return {
+    database,
+    clock,
+    ids,
+    photoStore,
+    redoStack,
+    leagueCache,
+    ratingCache: new RatingCache(leagueCache),
+  };
 }

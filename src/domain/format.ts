@@ -6,6 +6,14 @@ export function formatPercent(fraction: number | null): string {
   return fraction === null ? NO_VALUE : `${Math.round(fraction * 100)}%`;
 }
 
+export function formatInteger(value: number | null): string {
+  return value === null ? NO_VALUE : String(Math.round(value));
+}
+
+export function formatSigned(value: number): string {
+  return value === 0 ? '0' : `${value > 0 ? '+' : '−'}${Math.abs(value)}`;
+}
+
 export function formatDecimal(value: number | null): string {
   // toFixed alone rounds 1.15 down, because its binary representation is below the midpoint.
   return value === null ? NO_VALUE : (Math.round(value * 10 + 1e-9) / 10).toFixed(1);

@@ -1,6 +1,7 @@
 import { DEFAULT_RULES } from './game/rules';
 import { findTeam } from './game/teams';
 import type { Game, GameSetup } from './game/types';
+import { memoizeByIdentity } from './memoize';
 import { compareNames } from './names';
 import type { Tournament } from './tournament/types';
 
@@ -43,6 +44,11 @@ export interface League {
 export function compareGames(first: Game, second: Game): number {
   return first.sortKey - second.sortKey || (first.id < second.id ? -1 : 1);
 }
+
+export const indexGamesById = memoizeByIdentity(
+  (games: readonly Game[]): ReadonlyMap<string, Game> =>
+    new Map(games.map((game) => [game.id, game])),
+);
 
 export function listActivePlayers(league: League): Player[] {
   return [...league.players.values()].filter((player) => !player.archived);

@@ -22,7 +22,7 @@ export function normalizeName(input: string): string {
 
 /** Two names with the same key are the same name. Upper-casing first folds ß and final sigma. */
 export function getNameKey(input: string): string {
-  return normalizeName(input).toUpperCase().toLowerCase().normalize('NFC');
+  return normalizeName(input).normalize('NFKC').toUpperCase().toLowerCase();
 }
 
 function getSearchKey(input: string): string {

@@ -15,3 +15,19 @@ export function createYielder(): () => Promise<void> {
     sliceStart = performance.now();
   };
 }
+
+const ITEMS_PER_CLOCK_CHECK = 32;
+
+/** Like `Array.map`, but yields to the event loop between time slices. */
+export async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
+): Promise<Result[]> {
+  const yieldIfNeeded = createYielder();
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.length % ITEMS_PER_CLOCK_CHECK === 0) await yieldIfNeeded();
+    results.push(mapItem(item, results.length));
+  }
+  return results;
+}

@@ -8,6 +8,8 @@ const { game, actions } = playFinishedGame(
   raceTo(2),
 );
 
+const getActionId = (throwNumber: number) => actions[throwNumber - 1]?.id ?? '';
+
 function planEdit(
   operation: 'replace' | 'insertBefore' | 'insertAfter',
   throwNumber: number,
@@ -15,7 +17,7 @@ function planEdit(
   type: ThrowKind,
 ) {
   const thrown = createThrow(game, throwerId, { type, catcherId: null });
-  return planCorrection(game, actions, { operation, actionId: `throw${throwNumber}`, thrown });
+  return planCorrection(game, actions, { operation, actionId: getActionId(throwNumber), thrown });
 }
 
 test('a correction that keeps the result has no warning', () => {
@@ -53,7 +55,9 @@ test('warns when the winner changes', () => {
 });
 
 test('warns when the game is no longer won', () => {
-  expect(planCorrection(game, actions, { operation: 'remove', actionId: 'throw1' })).toMatchObject({
+  expect(
+    planCorrection(game, actions, { operation: 'remove', actionId: getActionId(1) }),
+  ).toMatchObject({
     warnings: ['Nobody has won at 1–1, so the game goes back to In progress.'],
     game: { status: 'InProgress', winner: null, endedAt: null },
   });

@@ -1,5 +1,6 @@
 import { markAbandoned } from '../../src/domain/game/lifecycle';
 import type { Game } from '../../src/domain/game/types';
+import { RatingModel } from '../../src/domain/rating/RatingModel';
 import { listBestTables, listBestTeammates } from '../../src/domain/stats/breakdowns';
 import { formatFigure, RANK_SCORE_FIGURE, TOTAL_FIGURES } from '../../src/domain/stats/figures';
 import { getPlayerStats } from '../../src/domain/stats/playerStats';
@@ -23,7 +24,7 @@ function getFigures(games: readonly Game[], playerId = 'Ava') {
 }
 
 function rankGames(games: readonly Game[], sort: PlayerSort) {
-  return rankPlayers([...buildLeague(games).players.values()], games, sort);
+  return rankPlayers([...buildLeague(games).players.values()], games, new RatingModel(), sort);
 }
 
 function repeatResult(count: number, text: string, tableId: string | null = null) {

@@ -1,7 +1,8 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { migrations, schema } from '../../src/db/schema';
-import { ID_LENGTH, type Clock, type IdSource, type PhotoStore } from '../../src/services';
+import { ID_LENGTH } from '../../src/domain/ids';
+import type { Clock, IdSource, PhotoStore } from '../../src/services';
 
 export const START_TIME = new Date(2026, 5, 13, 19, 0).getTime();
 

@@ -65,7 +65,7 @@ export function playGame(
   };
   const newGame = createGame(ids.createId(), setup, clock.getTime());
   const actions = parseThrows(newGame, script).map((thrown, index): Action =>
-    createAction(`throw${index + 1}`, newGame.id, index + 1, {
+    createAction(newGame.id, index + 1, {
       ...thrown,
       createdAt: clock.getTime(),
     }),

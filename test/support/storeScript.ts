@@ -9,7 +9,7 @@ import { describeThrow } from '../../src/domain/game/describe';
 import { DEFAULT_RULES, type Rules } from '../../src/domain/game/rules';
 import type { Lineup } from '../../src/domain/game/teams';
 import type { GameWithActions } from '../../src/domain/game/types';
-import { compareGames } from '../../src/domain/league';
+
 import { findByName } from '../../src/domain/names';
 import { DOUBLES, raceTo, parseLineup, parseThrows } from './gameScript';
 
@@ -76,6 +76,5 @@ export async function describeStoredLog(store: Store, gameId: string): Promise<s
 
 /** Reads every game from the database, bypassing the league cache. */
 export async function fetchAllGames({ database }: Store): Promise<GameWithActions[]> {
-  const games = await fetchGamesWithActions(database, await fetchIds(database, 'games'));
-  return games.sort((first, second) => compareGames(first.game, second.game));
+  return fetchGamesWithActions(database, await fetchIds(database, 'games'));
 }

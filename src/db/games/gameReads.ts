@@ -2,6 +2,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import { groupBy } from 'es-toolkit';
 import { UserFacingError } from '../../domain/errors';
 import type { Action, Game, GameWithActions } from '../../domain/game/types';
+import { compareGames } from '../../domain/league';
 import { actionCodec } from '../codecs';
 import { fetchEntities, fetchRows, matchAnyOf } from '../rows';
 import { decodeGame } from './gameCodec';
@@ -43,7 +44,7 @@ export function fetchRecentActions(
   return fetchActiveActions(database, gameId, Q.sortBy('seq', Q.desc), Q.take(count));
 }
 
-/** Omits ids that match no game. */
+/** Oldest first. Omits ids that match no game. */
 export async function fetchGamesWithActions(
   database: Database,
   gameIds: readonly string[],
@@ -57,5 +58,5 @@ export async function fetchGamesWithActions(
     Q.sortBy('seq'),
   );
   const actionsByGame = groupBy(actions, (action) => action.gameId);
-  return games.map((game) => ({ game, actions: actionsByGame[game.id] ?? [] }));
+  return games.sort(compareGames).map((game) => ({ game, actions: actionsByGame[game.id] ?? [] }));
 }

@@ -22,7 +22,7 @@ async function commitThrow(
   createdAt: number,
 ): Promise<LogChange> {
   const game = appendThrow(stored, thrown);
-  const action = createAction(store.ids.createId(), game.id, stored.nextSeq, {
+  const action = createAction(game.id, stored.nextSeq, {
     ...thrown,
     createdAt,
   });

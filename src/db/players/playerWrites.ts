@@ -1,6 +1,10 @@
 import { UserFacingError } from '../../domain/errors';
 import { listPlayerGames, type League, type Player } from '../../domain/league';
 import { parseName } from '../../domain/names';
+import {
+  findRunningTournament,
+  listPlayerTournaments,
+} from '../../domain/tournament/participation';
 import { playerCodec } from '../codecs';
 import { commitWithConfirmation, type ConfirmWarnings } from '../confirmation';
 import {
@@ -70,7 +74,13 @@ export function deletePlayer(
         `${player.name} is in a game that is still in progress. Finish or abandon that game first.`,
       );
     }
-    if (games.length === 0) {
+    const runningTournament = await findRunningTournament(league, playerId);
+    if (runningTournament) {
+      throw new UserFacingError(
+        `${player.name} is in ${runningTournament.name}, which is still running. Finish or delete that tournament first.`,
+      );
+    }
+    if (games.length === 0 && listPlayerTournaments(league, playerId).length === 0) {
       return {
         changes: [prepareDelete('players', playerId)],
         warnings: [`${player.name} has no games and will be removed for good.`],

@@ -1,8 +1,22 @@
 import type { Action, TimedThrow } from './types';
 
-export function createAction(id: string, gameId: string, seq: number, thrown: TimedThrow): Action {
+/**
+ * The id extends the game's id. A seq is never reused, so it is unique, and the actions of one game
+ * stay adjacent in the primary key index however large the league grows.
+ */
+export function createAction(gameId: string, seq: number, thrown: TimedThrow): Action {
   const { type, throwerId, catcherId, team, createdAt } = thrown;
-  return { id, gameId, seq, throwerId, type, catcherId, team, createdAt, undone: false };
+  return {
+    id: `${gameId}S${seq}`,
+    gameId,
+    seq,
+    throwerId,
+    type,
+    catcherId,
+    team,
+    createdAt,
+    undone: false,
+  };
 }
 
 export function selectLog(actions: readonly Action[]): Action[] {
@@ -13,7 +27,6 @@ export function selectLog(actions: readonly Action[]): Action[] {
 export function areActionsEqual(first: Action, second: Action): boolean {
   return (
     first.id === second.id &&
-    first.seq === second.seq &&
     first.throwerId === second.throwerId &&
     first.type === second.type &&
     first.catcherId === second.catcherId &&

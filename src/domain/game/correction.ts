@@ -1,6 +1,6 @@
 import { UserFacingError } from '../errors';
 import { formatCount } from '../format';
-import { describeWin, formatScore } from './describe';
+import { describeWinnerChange, formatScore } from './describe';
 import { markFinished, markReopened } from './lifecycle';
 import { applyThrow, replayLog } from './scoring';
 import { getThrowError } from './throws';
@@ -62,7 +62,7 @@ function listWarnings(original: Game, corrected: Game, droppedCount: number): st
   const originalWinner = findWinningTeam(original.score, original.rules);
   const correctedWinner = findWinningTeam(corrected.score, corrected.rules);
   if (originalWinner && correctedWinner && originalWinner !== correctedWinner) {
-    warnings.push(`This changes the winner: ${describeWin(corrected.score, correctedWinner)}.`);
+    warnings.push(describeWinnerChange(corrected.score, correctedWinner));
   }
   if (original.status === 'Finished' && !correctedWinner) {
     warnings.push(`Nobody has won at ${score}, so the game goes back to In progress.`);

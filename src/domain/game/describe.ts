@@ -41,6 +41,10 @@ export function describeWin(score: Score, winner: Team): string {
   return `Team ${winner} wins ${formatScore(score, winner)}`;
 }
 
+export function describeWinnerChange(score: Score, winner: Team): string {
+  return `This changes the winner: ${describeWin(score, winner)}.`;
+}
+
 /** A log entry, such as "Ava – Point" or "Ava – Catch by Cy". */
 export function describeThrow(players: PlayerNames, thrown: Throw): string {
   const thrower = thrown.throwerId

@@ -1,10 +1,12 @@
-import { findTeam, type Team } from '../game/teams';
+import { joinPlayerNames } from '../game/describe';
+import { findTeam, getOpposingTeam, TEAMS, type Team } from '../game/teams';
 import type { Game } from '../game/types';
-import { findActiveTable, type League, type Player, type Table } from '../league';
+import { findActiveTable, listPlayerGames, type League, type Player, type Table } from '../league';
 import { compareNames, type Named } from '../names';
 import type { WinRecord } from './rates';
 
 export const MIN_SHARED_GAMES = 2;
+export const MIN_DUO_GAMES = 3;
 const MAX_BEST_ENTRIES = 5;
 
 /** A player's record with one teammate, against one opponent or on one table. */
@@ -13,7 +15,7 @@ export interface BreakdownEntry<Subject> extends WinRecord {
 }
 
 /** Sums the player's finished games by each subject that `listSubjects` returns for a game. */
-export function groupWinRecords<Subject>(
+function groupWinRecords<Subject>(
   games: readonly Game[],
   playerId: string,
   listSubjects: (game: Game, team: Team) => (Subject | undefined)[],
@@ -54,6 +56,55 @@ export function listBestTeammates(league: League, playerId: string): BreakdownEn
     groupWinRecords(league.games, playerId, (game, team) =>
       game.lineup[team].filter((id) => id !== playerId).map((id) => league.players.get(id)),
     ),
+  );
+}
+
+/** The most frequent opponents. */
+export function listRivals(league: League, playerId: string): BreakdownEntry<Player>[] {
+  return groupWinRecords(league.games, playerId, (game, team) =>
+    game.lineup[getOpposingTeam(team)].map((id) => league.players.get(id)),
+  )
+    .sort(
+      (first, second) => second.games - first.games || compareNames(first.subject, second.subject),
+    )
+    .slice(0, MAX_BEST_ENTRIES);
+}
+
+/** The first player's record with the second, and against them. */
+export function getPairRecords(
+  games: readonly Game[],
+  firstId: string,
+  secondId: string,
+): Record<'together' | 'against', WinRecord> {
+  const entries = groupWinRecords(listPlayerGames(games, secondId), firstId, (game, team) => [
+    game.lineup[team].includes(secondId) ? 'together' : 'against',
+  ]);
+  const getRecord = (subject: string) =>
+    entries.find((entry) => entry.subject === subject) ?? { games: 0, wins: 0 };
+  return { together: getRecord('together'), against: getRecord('against') };
+}
+
+export function listBestDuos(league: League): BreakdownEntry<Named>[] {
+  const records = new Map<string, WinRecord & { playerIds: string[] }>();
+  for (const { status, lineup, winner } of league.games) {
+    for (const team of TEAMS) {
+      if (status !== 'Finished' || lineup[team].length < 2) continue;
+      const playerIds = [...lineup[team]].sort();
+      const { games, wins } = records.get(playerIds.join()) ?? { games: 0, wins: 0 };
+      records.set(playerIds.join(), {
+        playerIds,
+        games: games + 1,
+        wins: wins + Number(winner === team),
+      });
+    }
+  }
+  return selectBestEntries(
+    [...records.values()]
+      .filter(({ games }) => games >= MIN_DUO_GAMES)
+      .map((record) => ({
+        ...record,
+        subject: { name: joinPlayerNames(league.players, record.playerIds) },
+      })),
   );
 }
 

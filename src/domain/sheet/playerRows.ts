@@ -1,0 +1,84 @@
+import { uniq } from 'es-toolkit';
+import { UserFacingError } from '../errors';
+import { mapTeams } from '../game/teams';
+import { getNameKey } from '../names';
+import { getCell } from './columns';
+import { requireScore, type RawResult } from './parseGame';
+import type { ColumnMap, SheetRow } from './types';
+
+// The layout with one row per player.
+
+const TEAM_B_PATTERN = /\b(?:b|2|away)$/;
+
+export type RowGroup = [SheetRow, ...SheetRow[]];
+
+/** A blank cell repeats the one above it, which is how merged cells are exported. */
+function fillDown(rows: readonly SheetRow[], columnIndex: number | undefined): string[] {
+  let previous = '';
+  return rows.map((row) => (previous = getNameKey(getCell(row, columnIndex)) || previous));
+}
+
+/** A lone player beside a game of three is one game with a typo, which must not become one against two. */
+function joinStrayRows(groups: readonly RowGroup[], columns: ColumnMap): RowGroup[] {
+  const isStray = ([row, ...others]: RowGroup) =>
+    others.length === 0 && getCell(row, columns.team) !== '';
+  const joined: RowGroup[] = [];
+  for (const group of groups) {
+    const previous = joined.at(-1);
+    const isSplitGame =
+      previous && previous.length + group.length === 4 && [previous, group].some(isStray);
+    if (isSplitGame) previous.push(...group);
+    else joined.push(group);
+  }
+  return joined;
+}
+
+/** The date is part of the key, because game numbers may restart each night. */
+export function groupRowsByGame(rows: readonly SheetRow[], columns: ColumnMap): RowGroup[] {
+  const gameLabels = fillDown(rows, columns.game);
+  const dates = fillDown(rows, columns.date);
+  const groups = new Map<string, RowGroup>();
+  for (const [index, row] of rows.entries()) {
+    const key =
+      getCell(row, columns.player) === ''
+        ? String(row.line)
+        : [dates[index], gameLabels[index]].join('\n');
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return joinStrayRows([...groups.values()], columns);
+}
+
+function readTeamScore(teamRows: readonly SheetRow[], columns: ColumnMap): number {
+  const cells = teamRows.map((row) => getCell(row, columns.score)).filter(Boolean);
+  if (uniq(cells.map(requireScore)).length > 1) {
+    throw new UserFacingError(
+      `Teammates have different team scores (${cells.slice(0, 2).join(' and ')})`,
+    );
+  }
+  return requireScore(cells[0] ?? '');
+}
+
+export function parsePlayerRows(rows: RowGroup, columns: ColumnMap): RawResult {
+  if (rows.some((row) => getCell(row, columns.player) === '')) {
+    throw new UserFacingError('A player’s name is missing');
+  }
+  if ([columns.game, columns.date].some((index) => uniq(fillDown(rows, index)).length > 1)) {
+    throw new UserFacingError('These rows look like one game, but differ in their game or date');
+  }
+  const rowLabels = fillDown(rows, columns.team);
+  const labels = uniq(rowLabels).sort(
+    (first, second) => Number(TEAM_B_PATTERN.test(first)) - Number(TEAM_B_PATTERN.test(second)),
+  );
+  if (labels.length !== 2)
+    throw new UserFacingError(`This game needs two teams and has ${labels.length}`);
+
+  const teamRows = mapTeams((team) =>
+    rows.filter((_, index) => rowLabels[index] === labels[team === 'A' ? 0 : 1]),
+  );
+  return {
+    nameCells: mapTeams((team) => teamRows[team].map((row) => getCell(row, columns.player))),
+    score: mapTeams((team) => readTeamScore(teamRows[team], columns)),
+  };
+}

@@ -7,15 +7,26 @@ import { Icon, type IconName } from '../ui/Icon';
 import { TEXT_VARIANTS, useColors } from '../ui/theme';
 import { GameDetailScreen } from './gameDetail/GameDetailScreen';
 import { GamesScreen } from './games/GamesScreen';
+import { ImportScreen } from './import/ImportScreen';
+import { CompareScreen } from './league/CompareScreen';
+import { LeagueScreen } from './league/LeagueScreen';
 import { LiveScreen } from './live/LiveScreen';
 import { PlayerDetailScreen } from './playerDetail/PlayerDetailScreen';
 import { PlayerGamesScreen } from './playerDetail/PlayerGamesScreen';
 import { PlayersScreen } from './players/PlayersScreen';
+import { RestoreScreen } from './restore/RestoreScreen';
+import { EnterResultScreen } from './result/EnterResultScreen';
 import type { StackParams, TabParams } from './routes';
+import { AboutScreen } from './settings/AboutScreen';
+import { MergePlayersScreen } from './settings/MergePlayersScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
 import { GameSetupScreen } from './setup/GameSetupScreen';
 import { CrashScreen } from './shared/FallbackScreens';
 import { TableEditorScreen } from './tables/TableEditorScreen';
 import { TablesScreen } from './tables/TablesScreen';
+import { TournamentScreen } from './tournaments/TournamentScreen';
+import { TournamentsScreen } from './tournaments/TournamentsScreen';
+import { TournamentSetupScreen } from './tournamentSetup/TournamentSetupScreen';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -75,6 +86,17 @@ export function Navigator() {
       <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
       <Stack.Screen name="PlayerGames" component={PlayerGamesScreen} />
       <Stack.Screen name="TableEditor" component={TableEditorScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="League" component={LeagueScreen} />
+      <Stack.Screen name="Tournaments" component={TournamentsScreen} />
+      <Stack.Screen name="TournamentSetup" component={TournamentSetupScreen} />
+      <Stack.Screen name="Tournament" component={TournamentScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="EnterResult" component={EnterResultScreen} />
+      <Stack.Screen name="MergePlayers" component={MergePlayersScreen} />
     </Stack.Navigator>
   );
 }

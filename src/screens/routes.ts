@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { Game, GameSetup } from '../domain/game/types';
+import type { PlayerSort } from '../domain/stats/standings';
 
 export type TabParams = {
   Games: undefined;
@@ -19,6 +20,17 @@ export type StackParams = {
   PlayerDetail: { playerId: string };
   PlayerGames: { playerId: string };
   TableEditor: { tableId: string } | undefined;
+  Compare: { firstId: string; secondId?: string } | undefined;
+  League: undefined;
+  Tournaments: undefined;
+  TournamentSetup: { sort: PlayerSort } | undefined;
+  Tournament: { tournamentId: string };
+  Settings: undefined;
+  About: undefined;
+  Restore: undefined;
+  Import: undefined;
+  EnterResult: undefined;
+  MergePlayers: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -6,13 +6,22 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Overrides `label` as the accessible name. */
+  accessibleName?: string;
   onPress: () => void;
   isSelected?: boolean;
   selectedColor?: Tone;
   icon?: IconName;
 }
 
-export function Chip({ label, onPress, isSelected, selectedColor = 'selected', icon }: ChipProps) {
+export function Chip({
+  label,
+  accessibleName = label,
+  onPress,
+  isSelected,
+  selectedColor = 'selected',
+  icon,
+}: ChipProps) {
   const colors = useColors();
   const tone = isSelected ? selectedColor : 'surface';
   const contentColor = TONES[tone];
@@ -20,7 +29,7 @@ export function Chip({ label, onPress, isSelected, selectedColor = 'selected', i
   const borderColor = colors[isSelected ? selectedColor : 'outline'];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName}
       isSelected={isSelected}
       onPress={onPress}
       style={[styles.chip, { backgroundColor, borderColor }]}

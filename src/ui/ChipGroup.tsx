@@ -5,7 +5,7 @@ import { layout, SPACE } from './theme';
 interface ChipGroupProps<Value> {
   label: string;
   options: readonly Value[];
-  value: Value;
+  value: Value | undefined;
   getOptionLabel: (value: Value) => string;
   onChange: (value: Value) => void;
   /** Scrolls horizontally, to the edges of a padded parent, instead of wrapping. */

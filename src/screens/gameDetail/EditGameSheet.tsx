@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { replacePlayer, replaceTable } from '../../db/games/gameWrites';
-import { reopenGame } from '../../db/games/revisionWrites';
-import { getPlayerName } from '../../domain/game/describe';
-import { listPlayerIds } from '../../domain/game/teams';
+import { correctScore, reopenGame } from '../../db/games/revisionWrites';
+import { getPlayerName, joinPlayerNames } from '../../domain/game/describe';
+import { listPlayerIds, mapTeams } from '../../domain/game/teams';
 import type { Game } from '../../domain/game/types';
 import type { League } from '../../domain/league';
 import { ActionRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { Section } from '../../ui/Section';
+import { ScoreSheet } from '../result/ScoreSheet';
 import { useStackNavigation } from '../routes';
 import { PlayerPicker } from '../setup/PlayerPicker';
 import { TableField } from '../setup/TableField';
@@ -52,6 +53,11 @@ export function EditGameSheet({ league, game, onClose }: EditGameSheetProps) {
   const navigation = useStackNavigation();
   const runTask = useRunTask();
   const confirmReopen = useConfirmWarnings({ title: 'Reopen this game?', confirmLabel: 'Reopen' });
+  const confirmScore = useConfirmWarnings({
+    title: 'Change the result?',
+    confirmLabel: 'Make the change',
+  });
+  const [isEditingScore, setIsEditingScore] = useState(false);
   const [replacedId, setReplacedId] = useState<string>();
 
   async function reopenAndResume() {
@@ -59,6 +65,17 @@ export function EditGameSheet({ league, game, onClose }: EditGameSheetProps) {
       navigation.replace('Live', { gameId: game.id });
   }
 
+  if (isEditingScore) {
+    return (
+      <ScoreSheet
+        title="Change score"
+        teamNames={mapTeams((team) => joinPlayerNames(league.players, game.lineup[team]))}
+        initialScore={game.score}
+        onSave={(score) => correctScore(store, game.id, score, confirmScore)}
+        onClose={onClose}
+      />
+    );
+  }
   if (replacedId !== undefined) {
     return (
       <ReplacePlayerSheet league={league} game={game} playerId={replacedId} onClose={onClose} />
@@ -66,6 +83,9 @@ export function EditGameSheet({ league, game, onClose }: EditGameSheetProps) {
   }
   return (
     <Sheet title="Edit game" onClose={onClose}>
+      {game.rules.recording === 'resultOnly' && (
+        <ActionRow icon="edit" title="Change score" onPress={() => setIsEditingScore(true)} />
+      )}
       {game.status !== 'InProgress' && game.rules.recording !== 'resultOnly' && (
         <ActionRow
           icon="undo"

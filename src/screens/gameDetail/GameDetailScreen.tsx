@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { observeGameDetail } from '../../db/games/gameQueries';
 import { buildTimeline } from '../../domain/game/timeline';
 import type { Action } from '../../domain/game/types';
+import { findGameTournament } from '../../domain/tournament/participation';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -11,6 +12,7 @@ import { DeletedScreen, LoadingScreen } from '../shared/FallbackScreens';
 import { useLeague, useQuery } from '../shared/useQuery';
 import { BoxScore } from './BoxScore';
 import { GameHeaderActions } from './GameHeaderActions';
+import { GameStory } from './GameStory';
 import { GameSummary } from './GameSummary';
 import { NextGameButtons } from './NextGameButtons';
 import { TimelineRow } from './TimelineRow';
@@ -34,6 +36,7 @@ export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
       ) : (
         <Section note="Only the result was recorded. It counts for wins, teammates and tables, and not for points or throw stats." />
       )}
+      <GameStory view={view} timeline={timeline} />
       {hasLog && (
         <Section
           title="Timeline"
@@ -46,7 +49,7 @@ export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
     <Screen
       title={TITLE}
       headerActions={<GameHeaderActions view={view} league={league} />}
-      footer={<NextGameButtons view={view} />}
+      footer={<NextGameButtons view={view} tournament={findGameTournament(league, view.game.id)} />}
     >
       <List
         data={timeline}

@@ -3,13 +3,19 @@ import type { GameView } from '../../db/games/gameQueries';
 import { startGame } from '../../db/games/gameWrites';
 import { mapTeams } from '../../domain/game/teams';
 import { getRepeatSetup } from '../../domain/league';
+import type { Tournament } from '../../domain/tournament/types';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/theme';
 import { useStackNavigation } from '../routes';
 import { useStore } from '../shared/appContext';
 import { useRunTask } from '../shared/useTask';
 
-export function NextGameButtons({ view: { game, tables } }: { view: GameView }) {
+interface NextGameButtonsProps {
+  view: GameView;
+  tournament: Tournament | undefined;
+}
+
+export function NextGameButtons({ view: { game, tables }, tournament }: NextGameButtonsProps) {
   const store = useStore();
   const navigation = useStackNavigation();
   const runTask = useRunTask();
@@ -26,16 +32,26 @@ export function NextGameButtons({ view: { game, tables } }: { view: GameView }) 
     return <Button label="Resume game" variant="primary" onPress={() => openLive(game.id)} />;
   }
   return (
-    <View style={layout.columns}>
-      {game.winner && (
-        <Button label="Winners stay" onPress={openSetupWithWinners} style={layout.fill} />
+    <>
+      <View style={layout.columns}>
+        {game.winner && (
+          <Button label="Winners stay" onPress={openSetupWithWinners} style={layout.fill} />
+        )}
+        <Button
+          label="Rematch"
+          variant={tournament ? 'secondary' : 'primary'}
+          onPress={() => runTask(startRematch, { title: 'No rematch' })}
+          style={layout.fill}
+        />
+      </View>
+      {tournament && (
+        <Button
+          label="Back to tournament"
+          icon="trophy"
+          variant="primary"
+          onPress={() => navigation.popTo('Tournament', { tournamentId: tournament.id })}
+        />
       )}
-      <Button
-        label="Rematch"
-        variant="primary"
-        onPress={() => runTask(startRematch, { title: 'No rematch' })}
-        style={layout.fill}
-      />
-    </View>
+    </>
   );
 }

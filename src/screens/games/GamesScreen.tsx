@@ -6,6 +6,7 @@ import { GAME_STATUSES, type GameStatus } from '../../domain/game/types';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { layout } from '../../ui/theme';
@@ -48,6 +49,20 @@ export function GamesScreen() {
     <Screen
       title="Games"
       isTab
+      headerActions={
+        <>
+          <IconButton
+            icon="trophy"
+            label="Tournaments"
+            onPress={() => navigation.navigate('Tournaments')}
+          />
+          <IconButton
+            icon="settings"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
       footer={
         <Button
           label="New game"

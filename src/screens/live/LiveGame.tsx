@@ -19,6 +19,7 @@ import { SwipeArea } from './SwipeArea';
 import { TeamSide } from './TeamSide';
 import { useLiveControls } from './useLiveControls';
 import { useSpokenScore } from './useSpokenScore';
+import { useWinPercentages } from './useWinPercentages';
 import { WinSheet } from './WinSheet';
 
 // Live Mode never scrolls, so it caps the text size and adapts to the available height.
@@ -30,6 +31,7 @@ export function LiveGame({ view, preferences }: { view: GameView; preferences: P
   const { game, tables } = view;
   const styles = useStyles();
   const controls = useLiveControls(view);
+  const winPercentages = useWinPercentages(game);
   const table = findActiveTable(tables, game.tableId);
   const photoUri = usePhotoUri(table?.photoUri);
   const [isLogOpen, setIsLogOpen] = useState(false);
@@ -52,13 +54,25 @@ export function LiveGame({ view, preferences }: { view: GameView; preferences: P
           onLogOpenChange={setIsLogOpen}
         />
         <View style={[layout.contentWidth, styles.table]}>
-          <TeamSide team="B" view={view} controls={controls} isCompact={isCompact} />
+          <TeamSide
+            team="B"
+            winPercent={winPercentages?.B}
+            view={view}
+            controls={controls}
+            isCompact={isCompact}
+          />
           <SwipeArea
             game={game}
             controls={controls}
             log={isLogOpen ? <RecentLog view={view} onSelect={setCorrectedAction} /> : null}
           />
-          <TeamSide team="A" view={view} controls={controls} isCompact={isCompact} />
+          <TeamSide
+            team="A"
+            winPercent={winPercentages?.A}
+            view={view}
+            controls={controls}
+            isCompact={isCompact}
+          />
         </View>
         <View style={[styles.dock, { paddingBottom: insets.bottom }]}>
           {hasRoomForPad && (

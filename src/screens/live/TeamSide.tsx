@@ -15,9 +15,16 @@ interface TeamSideProps {
   view: GameView;
   controls: LiveControls;
   isCompact: boolean;
+  winPercent: number | undefined;
 }
 
-export function TeamSide({ team, view: { game, players }, controls, isCompact }: TeamSideProps) {
+export function TeamSide({
+  team,
+  view: { game, players },
+  controls,
+  isCompact,
+  winPercent,
+}: TeamSideProps) {
   const [firstId, secondId] = game.lineup[team];
 
   function renderChip(playerId: string | undefined) {
@@ -47,6 +54,11 @@ export function TeamSide({ team, view: { game, players }, controls, isCompact }:
           ) : (
             <Badge label={`Team ${team}`} tone={`team${team}`} />
           )}
+          {winPercent !== undefined && (
+            <View accessible role="img" aria-label={`Team ${team} win chance ${winPercent}%`}>
+              <Badge label={`${winPercent}%`} tone="board" />
+            </View>
+          )}
         </View>
       </View>
       {renderChip(secondId)}
@@ -55,6 +67,6 @@ export function TeamSide({ team, view: { game, players }, controls, isCompact }:
 }
 
 const styles = StyleSheet.create({
-  score: { minWidth: 92, alignItems: 'center' },
-  label: { marginTop: -SPACE.sm },
+  score: { width: 124, alignItems: 'center' },
+  label: { flexDirection: 'row', marginTop: -SPACE.sm },
 });

@@ -1,4 +1,6 @@
+import { formatInteger } from '../../domain/format';
 import { listPlayerGames } from '../../domain/league';
+import { RATING_EXPLANATION } from '../../domain/rating/RatingModel';
 import { listBestTables, listBestTeammates, MIN_SHARED_GAMES } from '../../domain/stats/breakdowns';
 import { formatFigure, RANK_SCORE_FIGURE } from '../../domain/stats/figures';
 import { getPlayerStats } from '../../domain/stats/playerStats';
@@ -6,10 +8,11 @@ import { MIN_RANKED_GAMES } from '../../domain/stats/standings';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 import { DeletedScreen, LoadingScreen } from '../shared/FallbackScreens';
-import { useLeague } from '../shared/useQuery';
+import { useLeague, useRatings } from '../shared/useQuery';
 import { GamesPlayed } from './GamesPlayed';
 import { PlayerBoard } from './PlayerBoard';
 import { PlayerHeaderActions } from './PlayerHeaderActions';
+import { PlayerInsights } from './PlayerInsights';
 import { TotalsGrid } from './TotalsGrid';
 import { WinRecordRows } from './WinRecordRows';
 
@@ -17,12 +20,20 @@ const TITLE = 'Player';
 
 export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDetail'>) {
   const league = useLeague();
-  if (!league) return <LoadingScreen title={TITLE} />;
+  const ratings = useRatings();
+  if (!league || !ratings) return <LoadingScreen title={TITLE} />;
   const player = league.players.get(route.params.playerId);
   if (!player) return <DeletedScreen title={TITLE} />;
 
   const stats = getPlayerStats(league.games, player.id);
   const games = listPlayerGames(league.games, player.id);
+  const rating = ratings.model.getRating(player.id);
+  const skillRating = {
+    label: `Skill rating ±${Math.round(rating.uncertainty)}`,
+    explanation: RATING_EXPLANATION,
+    value: formatInteger(rating.value),
+    isProvisional: rating.gameCount < MIN_RANKED_GAMES,
+  };
   const rankScore = {
     ...RANK_SCORE_FIGURE,
     value: formatFigure(RANK_SCORE_FIGURE, stats),
@@ -31,7 +42,7 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
   return (
     <Screen title={TITLE} headerActions={<PlayerHeaderActions league={league} player={player} />}>
       <ScrollBody>
-        <PlayerBoard player={player} headlines={[rankScore]} />
+        <PlayerBoard player={player} headlines={[rankScore, skillRating]} />
         <TotalsGrid stats={stats} />
         <WinRecordRows
           title="Best teammates"
@@ -45,6 +56,7 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
           entries={listBestTables(league, player.id)}
         />
         <GamesPlayed league={league} playerId={player.id} games={games} />
+        <PlayerInsights league={league} ratings={ratings} playerId={player.id} games={games} />
       </ScrollBody>
     </Screen>
   );

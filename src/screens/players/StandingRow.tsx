@@ -5,26 +5,27 @@ import { getSortMetric, type PlayerSort, type Standing } from '../../domain/stat
 import { ListRow } from '../../ui/ListRow';
 import { NumberPlate } from '../../ui/NumberPlate';
 import { Text } from '../../ui/Text';
-import { useStackNavigation } from '../routes';
 import { Avatar } from './Avatar';
 
 interface StandingRowProps {
   standing: Standing;
   sort: PlayerSort;
   seed?: number;
+  onSelect?: (playerId: string) => void;
 }
 
 export const StandingRow = memo(function StandingRow({
-  standing: { player, stats, value, isProvisional },
+  standing: { player, stats, rating, value, isProvisional },
   sort,
   seed,
+  onSelect,
 }: StandingRowProps) {
-  const navigation = useStackNavigation();
   const metric = getSortMetric(sort);
   const figure = metric.formatValue(value);
   const subtitle = [
     formatCount(stats.games, 'game'),
     ...(stats.games > 0 ? [formatWinRecord(stats)] : []),
+    ...(sort === 'skillRating' ? [`±${Math.round(rating.uncertainty)}`] : []),
     ...(isProvisional ? ['provisional'] : []),
     ...(player.archived ? ['archived'] : []),
   ].join(' · ');
@@ -45,7 +46,7 @@ export const StandingRow = memo(function StandingRow({
           {figure}
         </Text>
       }
-      onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
+      onPress={onSelect && (() => onSelect(player.id))}
     />
   );
 });

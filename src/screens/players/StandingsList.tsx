@@ -1,45 +1,70 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { listActivePlayers, type League } from '../../domain/league';
-import {
-  getSortLabel,
-  PLAYER_SORTS,
-  rankPlayers,
-  type PlayerSort,
-} from '../../domain/stats/standings';
-import { Chip } from '../../ui/Chip';
-import { ChipGroup } from '../../ui/ChipGroup';
+import type { League } from '../../domain/league';
+import { filterByName } from '../../domain/names';
+import type { RatingLookup } from '../../domain/rating/RatingModel';
 import { List } from '../../ui/List';
+import { Section } from '../../ui/Section';
+import { TextField } from '../../ui/TextField';
 import { layout } from '../../ui/theme';
+import { useStackNavigation } from '../routes';
+import { useServices } from '../shared/appContext';
 import { StandingRow } from './StandingRow';
+import { DEFAULT_OPTIONS, selectStandings } from './standingsOptions';
+import { StandingsToolbar } from './StandingsToolbar';
 
-export function StandingsList({ league }: { league: League }) {
-  const [sort, setSort] = useState<PlayerSort>('rankScore');
-  const [isSeedView, setIsSeedView] = useState(false);
+const MIN_PLAYER_COUNT_FOR_SEARCH = 13;
+
+export function StandingsList({ league, model }: { league: League; model: RatingLookup }) {
+  const { clock } = useServices();
+  const navigation = useStackNavigation();
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const [query, setQuery] = useState('');
   const standings = useMemo(
-    () => rankPlayers(listActivePlayers(league), league.games, sort),
-    [league, sort],
+    () => selectStandings(league, model, options, clock.getTime()),
+    [league, model, options, clock],
   );
-  const toolbar = (
+  const openPlayer = useCallback(
+    (playerId: string) => navigation.navigate('PlayerDetail', { playerId }),
+    [navigation],
+  );
+  // Seeds are assigned before the search, so a match keeps its real seed.
+  const rows = filterByName(
+    standings.map((standing, index) => ({ ...standing.player, standing, seed: index + 1 })),
+    query,
+  );
+
+  const header = (
     <View style={layout.toolbar}>
-      <ChipGroup
-        label="Sort by"
-        isSingleLine
-        options={PLAYER_SORTS}
-        value={sort}
-        getOptionLabel={getSortLabel}
-        onChange={setSort}
+      <StandingsToolbar
+        standings={standings}
+        options={options}
+        onChange={(fields) => setOptions({ ...options, ...fields })}
       />
-      <Chip label="Seed view" isSelected={isSeedView} onPress={() => setIsSeedView(!isSeedView)} />
+      {(league.players.size >= MIN_PLAYER_COUNT_FOR_SEARCH || query !== '') && (
+        <TextField
+          label="Search by name"
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
     </View>
   );
   return (
     <List
-      data={standings}
-      ListHeaderComponent={toolbar}
-      keyExtractor={({ player }) => player.id}
-      renderItem={({ item, index }) => (
-        <StandingRow standing={item} sort={sort} seed={isSeedView ? index + 1 : undefined} />
+      data={rows}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Section title="No players match" note="Try another name, or change the filter." />
+      }
+      renderItem={({ item }) => (
+        <StandingRow
+          standing={item.standing}
+          sort={options.sort}
+          seed={options.isSeedView ? item.seed : undefined}
+          onSelect={openPlayer}
+        />
       )}
     />
   );

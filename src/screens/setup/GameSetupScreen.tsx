@@ -18,6 +18,7 @@ import { useLeague } from '../shared/useQuery';
 import { useRunTask } from '../shared/useTask';
 import { BusyPlayersNotice } from './BusyPlayersNotice';
 import { LineupField } from './LineupField';
+import { Matchup } from './Matchup';
 import { RulesField } from './RulesField';
 import { TableField } from './TableField';
 
@@ -49,6 +50,7 @@ export function GameSetupScreen({ navigation, route }: ScreenProps<'GameSetup'>)
   });
   if (!league) return <LoadingScreen title={TITLE} />;
 
+  const isLineupValid = getLineupError(lineup) === undefined;
   const lastGame = league.games.findLast((game) => game.rules.recording !== 'resultOnly');
   const copySetup = (game: Game) => {
     const setup = getRepeatSetup(league.tables, game);
@@ -67,7 +69,7 @@ export function GameSetupScreen({ navigation, route }: ScreenProps<'GameSetup'>)
         <Button
           label="Start"
           variant="primary"
-          disabled={getLineupError(lineup) !== undefined}
+          disabled={!isLineupValid}
           onPress={() => runTask(submitForm)}
         />
       }
@@ -77,6 +79,13 @@ export function GameSetupScreen({ navigation, route }: ScreenProps<'GameSetup'>)
           <FormProvider {...form}>
             <LineupField league={league} />
           </FormProvider>
+          {isLineupValid && (
+            <Matchup
+              lineup={lineup}
+              rules={rules}
+              onChange={(value) => form.setValue('draft', createLineupDraft(value))}
+            />
+          )}
           <BusyPlayersNotice league={league} lineup={lineup} />
         </Section>
         {lastGame && (

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useShowDialog } from '../../ui/overlay/Dialog';
 
 /** Asks before a form with unsaved input is left. Returns a function that leaves without asking. */
-export function useDiscardPrompt(hasUnsavedInput: boolean): () => void {
+export function useDiscardPrompt(hasUnsavedInput: boolean): (navigateAway?: () => void) => void {
   const navigation = useNavigation();
   const showDialog = useShowDialog();
   const isPromptSkipped = useRef(false);
@@ -21,8 +21,8 @@ export function useDiscardPrompt(hasUnsavedInput: boolean): () => void {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
-  return () => {
+  return (navigateAway = () => navigation.goBack()) => {
     isPromptSkipped.current = true;
-    navigation.goBack();
+    navigateAway();
   };
 }

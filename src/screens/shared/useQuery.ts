@@ -4,6 +4,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import type { Observable } from 'rxjs';
 import type { Store } from '../../db/store';
 import type { League } from '../../domain/league';
+import type { RatingHistory } from '../../domain/rating/ratingHistory';
 import { useStore } from './appContext';
 
 /**
@@ -34,6 +35,14 @@ export function useQuery<Result>(
     }, [observe, store, argument, showBoundary]),
   );
   return result;
+}
+
+function observeRatings(store: Store): Observable<RatingHistory> {
+  return store.ratingCache.observeRatings();
+}
+
+export function useRatings(): RatingHistory | undefined {
+  return useQuery(observeRatings, undefined, useStore().ratingCache.peekRatings());
 }
 
 function observeLeague(store: Store): Observable<League> {

@@ -6,11 +6,17 @@ import { useShowDialog, type DialogOptions } from '../../ui/overlay/Dialog';
 const WRITE_FAILURE_MESSAGE =
   'Nothing was changed. Check that the phone has free space, then try again.';
 
-export interface FailureText {
+interface FailureText {
   title?: string;
   /** Displayed for errors that carry no user-facing message. */
   message?: string;
 }
+
+/** For writes that span several batches, which can fail after some have been committed. */
+export const INTERRUPTED_TEXT: FailureText = {
+  title: 'It stopped part of the way',
+  message: 'Nothing was lost. Check that the phone has free space, then run it again to finish.',
+};
 
 /** Returns the text to display for `error`, and logs the error if it is unexpected. */
 export function reportFailure(error: unknown, defaultMessage = WRITE_FAILURE_MESSAGE): string {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { DialogProvider } from './Dialog';
+import { ProgressProvider } from './Progress';
 import { RepeatTapBlocker } from './RepeatTapBlocker';
 import { SheetHost, SheetProvider } from './SheetHost';
 import { ToastProvider } from './Toast';
@@ -11,7 +12,9 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       <ToastProvider>
         <SheetProvider>
           <DialogProvider>
-            <SheetHost>{children}</SheetHost>
+            <ProgressProvider>
+              <SheetHost>{children}</SheetHost>
+            </ProgressProvider>
           </DialogProvider>
         </SheetProvider>
       </ToastProvider>

@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   '@sindresorhus',
   'd3-',
   'internmap',
+  'uuid',
   'react-error-boundary',
 ];
 const NATIVE_PACKAGES = [

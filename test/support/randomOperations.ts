@@ -4,10 +4,11 @@ import { confirmWin, editRules, keepPlaying, replacePlayer } from '../../src/db/
 import { abandonGame, correctLog, deleteGame, reopenGame } from '../../src/db/games/revisionWrites';
 import { recordThrow, redoThrow, undoThrow } from '../../src/db/games/throwWrites';
 import type { Store } from '../../src/db/store';
-import { requireValue, UserFacingError } from '../../src/domain/errors';
+import { requireValue } from '../../src/domain/errors';
 import { listPlayerIds, TEAMS } from '../../src/domain/game/teams';
 import { createTeamPoint, createThrow, listOutcomes } from '../../src/domain/game/throws';
 import type { Game } from '../../src/domain/game/types';
+import { ignoreRefusal } from './mutations';
 import { acceptWarnings, findOrAddPlayer, storeGame } from './storeScript';
 
 const LINEUPS = ['Ava & Ben vs Cy & Di', 'Ava vs Cy', 'Ben vs Di & Eli'];
@@ -126,14 +127,11 @@ async function applyOperation(
   }
 }
 
-/** Ignores the app's refusals of invalid operations, and rethrows any other error. */
 export async function applyHistory(store: Store, history: History): Promise<void> {
   for (const { lineup, rules, operations, ending } of history) {
     const gameId = await storeGame(store, '', { lineup, rules });
     for (const operation of [...operations, { name: ending, index: 0, rules }]) {
-      await applyOperation(store, gameId, operation).catch((error: unknown) => {
-        if (!(error instanceof UserFacingError)) throw error;
-      });
+      await applyOperation(store, gameId, operation).catch(ignoreRefusal);
     }
   }
 }

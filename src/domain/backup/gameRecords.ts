@@ -40,14 +40,15 @@ export function decodeActions(record: BackupGame): Action[] {
 }
 
 function areActionsValid(game: Game, actions: readonly Action[]): boolean {
-  return actions.every(
-    (action, index) =>
-      Number.isInteger(action.seq) &&
-      action.seq > (actions[index - 1]?.seq ?? 0) &&
-      action.seq < game.nextSeq &&
-      isTimestamp(action.createdAt) &&
-      // An undone throw may be of a kind that was switched off later.
-      (action.undone || !getThrowError(game, action)),
+  return (
+    game.nextSeq === actions.length + 1 &&
+    actions.every(
+      (action, index) =>
+        action.seq === index + 1 &&
+        isTimestamp(action.createdAt) &&
+        // An undone throw may be of a kind that was switched off later.
+        (action.undone || !getThrowError(game, action)),
+    )
   );
 }
 

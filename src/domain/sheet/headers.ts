@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr, lowerCase } from 'es-toolkit';
 import type { Team } from '../game/teams';
 
 const WORDS_BY_CONCEPT = {
@@ -40,13 +40,16 @@ export interface HeaderMeaning {
   readonly statesOutcome: boolean;
 }
 
+const NOTE_PATTERN = /[([](?!(?:\w|home|away)[)\]]).*?[)\]]/gi;
+/** Known words that were typed without a separator, as in "teamascore". */
+const COMPOUND_PATTERN = /^(team|player|score|home|away|winner|loser)([ab])?(score|player|team)?$/;
+
 function listConcepts(header: string): (Concept | undefined)[] {
-  const spaced = deburr(header)
-    .replace(/[([].*?[)\]]/g, (note) => (/^.(\w|home|away).$/i.test(note) ? note : ''))
-    .replace(/([a-z])([A-Z])|([A-Z])([A-Z][a-z])/g, '$1$3 $2$4')
-    .toLowerCase()
-    .replace(/(team|player|score)(?=[ab](?:score|player|\b|\d))([ab])/g, '$1 $2 ');
-  return (spaced.match(/\p{L}+|\d+/gu) ?? []).map((word) => CONCEPTS_BY_WORD.get(word));
+  const words = lowerCase(deburr(header).replace(NOTE_PATTERN, '')).split(' ');
+  return words
+    .flatMap((word) => COMPOUND_PATTERN.exec(word)?.slice(1) ?? word)
+    .filter(Boolean)
+    .map((word) => CONCEPTS_BY_WORD.get(word));
 }
 
 function findSide(

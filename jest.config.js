@@ -41,7 +41,7 @@ module.exports = {
       displayName: 'components',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/components/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['<rootDir>/test/components/setUpEnvironment.ts'],
       transformIgnorePatterns: transformPackages([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
     },
   ],

@@ -25,6 +25,8 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${PORT}`,
     port: PORT,
+    // Turns off file watching, so that no reload interrupts a test.
+    env: { CI: '1' },
     timeout: 180_000,
     reuseExistingServer: !process.env.CI,
   },

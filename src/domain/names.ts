@@ -3,6 +3,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { UserFacingError } from './errors';
 
 export const MAX_NAME_LENGTH = 30;
+const MAX_ABBREVIATION_LENGTH = 11;
 
 export interface Named {
   readonly name: string;
@@ -70,11 +71,19 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
-/** Keeps both ends of the name, because either may be what distinguishes two players. */
-export function abbreviateName(name: string): string {
+/** Short forms of a name, from the most readable to the most distinctive. */
+export function listAbbreviations(name: string): string[] {
   const graphemes = [...splitGraphemes(name)];
-  if (graphemes.length <= 11) return name;
-  return `${graphemes.slice(0, 7).join('')}…${graphemes.slice(-3).join('')}`;
+  if (graphemes.length <= MAX_ABBREVIATION_LENGTH) return [name];
+  const [firstWord = '', ...otherWords] = name.split(' ');
+  const [lastInitial] = splitGraphemes(otherWords.at(-1) ?? '');
+  return [
+    ...(lastInitial && firstWord.length < MAX_ABBREVIATION_LENGTH
+      ? [`${firstWord} ${lastInitial}`]
+      : []),
+    `${graphemes.slice(0, MAX_ABBREVIATION_LENGTH - 1).join('')}…`,
+    `${graphemes.slice(0, 5).join('')}…${graphemes.slice(-4).join('')}`,
+  ];
 }
 
 function areKeysSimilar(first: string, second: string): boolean {

@@ -1,15 +1,13 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from './Chip';
-import { layout, SPACE } from './theme';
+import { layout } from './theme';
 
-interface ChipGroupProps<Value> {
+export interface ChoiceProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value | undefined;
   getOptionLabel: (value: Value) => string;
   onChange: (value: Value) => void;
-  /** Scrolls horizontally, to the edges of a padded parent, instead of wrapping. */
-  isSingleLine?: boolean;
 }
 
 export function ChipGroup<Value extends string | number | null>({
@@ -18,35 +16,17 @@ export function ChipGroup<Value extends string | number | null>({
   value,
   getOptionLabel,
   onChange,
-  isSingleLine,
-}: ChipGroupProps<Value>) {
-  const chips = options.map((option) => (
-    <Chip
-      key={String(option)}
-      label={getOptionLabel(option)}
-      isSelected={option === value}
-      onPress={() => onChange(option)}
-    />
-  ));
+}: ChoiceProps<Value>) {
   return (
-    <View role="group" aria-label={label} style={isSingleLine ? styles.fullBleed : layout.wrap}>
-      {isSingleLine ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.line}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+    <View role="group" aria-label={label} style={layout.wrap}>
+      {options.map((option) => (
+        <Chip
+          key={String(option)}
+          label={getOptionLabel(option)}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  fullBleed: { marginHorizontal: -SPACE.lg },
-  line: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-});

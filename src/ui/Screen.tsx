@@ -31,8 +31,8 @@ export function Screen({ title, isTab = false, headerActions, footer, children }
               variant="title"
               color="onBoard"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={layout.fill}
+              maxFontSizeMultiplier={1}
+              style={[layout.fill, !isTab && styles.stackTitle]}
             >
               {title}
             </Text>
@@ -68,6 +68,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,
   },
+  stackTitle: { fontSize: 21 },
   tabHeaderRow: { paddingLeft: SPACE.lg },
   footer: {
     gap: SPACE.sm,

@@ -1,5 +1,5 @@
 import { formatDate, formatDateTime } from '../format';
-import { abbreviateName } from '../names';
+import { listAbbreviations } from '../names';
 import { getThrowPoints, listEnabledHouseKinds, type Rules } from './rules';
 import { getOpposingTeam, type Team } from './teams';
 import { THROW_KINDS } from './throwKinds';
@@ -18,9 +18,21 @@ export function getPlayerName(players: PlayerNames, playerId: string): string {
   return players.get(playerId)?.name ?? 'Unknown player';
 }
 
-/** For labels in which a long name would push out the words around it. */
+/** For labels in which a long name would push out the words around it. No two results are equal. */
 export function abbreviateNames(players: PlayerNames): PlayerNames {
-  return new Map([...players].map(([id, { name }]) => [id, { name: abbreviateName(name) }]));
+  const entries = [...players].map(([id, { name }]) => ({
+    id,
+    name,
+    abbreviations: listAbbreviations(name),
+  }));
+  const isUnique = (abbreviation: string) =>
+    entries.filter(({ abbreviations }) => abbreviations.includes(abbreviation)).length === 1;
+  return new Map(
+    entries.map(({ id, name, abbreviations }) => [
+      id,
+      { name: abbreviations.find(isUnique) ?? name },
+    ]),
+  );
 }
 
 export function joinPlayerNames(players: PlayerNames, playerIds: readonly string[]): string {

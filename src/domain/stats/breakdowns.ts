@@ -100,7 +100,7 @@ export function listBestDuos(league: League): BreakdownEntry<Named>[] {
   }
   return selectBestEntries(
     [...records.values()]
-      .filter(({ games }) => games >= MIN_DUO_GAMES)
+      .filter(({ games, wins }) => games >= MIN_DUO_GAMES && wins > 0)
       .map((record) => ({
         ...record,
         subject: { name: joinPlayerNames(league.players, record.playerIds) },

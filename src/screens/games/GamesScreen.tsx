@@ -4,11 +4,11 @@ import { observeGameList, type GamePage } from '../../db/games/gameQueries';
 import { STATUS_LABELS } from '../../domain/game/describe';
 import { GAME_STATUSES, type GameStatus } from '../../domain/game/types';
 import { Button } from '../../ui/Button';
-import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { layout } from '../../ui/theme';
 import { useStackNavigation } from '../routes';
 import { useQuery } from '../shared/useQuery';
@@ -20,9 +20,8 @@ function FilteredGames({ page }: { page: GamePage }) {
   return (
     <>
       <View style={layout.toolbar}>
-        <ChipGroup
+        <SegmentedControl
           label="Status filter"
-          isSingleLine
           options={[null, ...GAME_STATUSES]}
           value={status}
           getOptionLabel={(option) => (option ? STATUS_LABELS[option] : 'All')}

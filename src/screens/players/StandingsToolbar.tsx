@@ -5,8 +5,8 @@ import { describeFilter, isFilterActive } from '../../domain/stats/gameFilter';
 import { getSortLabel, PLAYER_SORTS, type Standing } from '../../domain/stats/standings';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { ChipGroup } from '../../ui/ChipGroup';
 import { IconButton } from '../../ui/IconButton';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { useStackNavigation } from '../routes';
@@ -26,9 +26,8 @@ export function StandingsToolbar({ standings, options, onChange }: StandingsTool
   const closeSheet = () => setOpenSheet(undefined);
   return (
     <>
-      <ChipGroup
+      <SegmentedControl
         label="Sort by"
-        isSingleLine
         options={PLAYER_SORTS}
         value={options.sort}
         getOptionLabel={getSortLabel}

@@ -25,7 +25,7 @@ function validateScore(text: string, values: ScoreFormValues): string | undefine
 export function ScoreFields({ teamNames }: { teamNames: ByTeam<string> }) {
   const { control } = useFormContext<ScoreFormValues>();
   return (
-    <View style={layout.columns}>
+    <View style={[layout.columns, { alignItems: 'flex-end' }]}>
       {TEAMS.map((team) => (
         <View key={team} style={layout.fill}>
           <FormTextField

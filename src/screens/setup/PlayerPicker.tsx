@@ -69,7 +69,7 @@ export function PlayerPicker({
     <View style={layout.stack}>
       <TextField
         label="Player name"
-        placeholder={players.length > 0 ? 'Find or add a player' : 'Type a name to add a player'}
+        placeholder={players.length > 0 ? 'Find or add' : 'Add a player'}
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"

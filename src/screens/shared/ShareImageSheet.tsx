@@ -55,7 +55,7 @@ export function ShareImageSheet({ subject, isWide, onClose, children }: ShareIma
         />
       }
     >
-      <ScrollView horizontal={isWide} tabIndex={0}>
+      <ScrollView horizontal={isWide} tabIndex={0} contentContainerStyle={styles.preview}>
         {card}
       </ScrollView>
     </Sheet>
@@ -63,6 +63,7 @@ export function ShareImageSheet({ subject, isWide, onClose, children }: ShareIma
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { margin: SPACE.sm, backgroundColor: colors.background },
+  preview: { flexGrow: 1, padding: SPACE.sm },
+  card: { flexGrow: 1, backgroundColor: colors.background },
   brand: { justifyContent: 'center', padding: SPACE.xs, backgroundColor: colors.accent },
 }));

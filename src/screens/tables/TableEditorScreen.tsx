@@ -86,7 +86,7 @@ function TableEditor({ table, otherTables }: { table?: Table; otherTables: Table
             name="name"
             rules={{ validate: (name) => getNameError(name, otherTables) }}
             label="Table name"
-            placeholder="Garage, porch, back yard…"
+            placeholder="Such as Garage"
             autoCapitalize="words"
             returnKeyType="done"
           />

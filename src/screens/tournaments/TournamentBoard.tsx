@@ -45,5 +45,5 @@ export function TournamentBoard({
 
 const styles = StyleSheet.create({
   champion: { alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.md },
-  championName: { fontSize: 40 },
+  championName: { maxWidth: 420, fontSize: 38 },
 });

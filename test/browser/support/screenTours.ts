@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { AppDriver } from './AppDriver';
 
 /** A string or pattern taps that button. The screen is inspected after every step. */
@@ -72,7 +73,7 @@ export const SCREEN_TOURS: Record<string, Step[]> = {
     'Edit rules',
     'House rules',
     tapButtons('5', 'Save', 'Point'),
-    tapButtons('More', 'Team A point'),
+    tapButtons(...range(3).flatMap(() => ['More', 'Team A point'])),
   ],
   games: [
     openSample,
@@ -81,7 +82,7 @@ export const SCREEN_TOURS: Record<string, Step[]> = {
     /^Replace/,
     tapButtons('Close', 'Share result'),
     tapButtons('Close', 'Delete game'),
-    tapButtons('Cancel', 'Winners stay', /^Ava/, /^Ben/),
+    tapButtons('Cancel', 'Winners stay', /^Cy/, /^Ben/),
   ],
   players: [
     openSample,

@@ -42,7 +42,13 @@ export function ThrowPad({ view, controls, isCollapsed }: ThrowPadProps) {
           label={isCollapsed ? 'Show throw pad' : 'Hide throw pad'}
           onPress={() => runTask(togglePad)}
         />
-        <Text variant="heading" color="onBoard" numberOfLines={1} style={layout.fill}>
+        <Text
+          variant="button"
+          color="onBoard"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.turn}
+        >
           {isPointsOnly
             ? 'Who scored?'
             : `${getPlayerName(abbreviateNames(players), throwerId)} is up`}
@@ -91,6 +97,7 @@ export function ThrowPad({ view, controls, isCollapsed }: ThrowPadProps) {
 const useStyles = createStyles((colors) => ({
   pad: { gap: SPACE.xs, padding: SPACE.xs },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  turn: { flex: 1, fontSize: 22 },
   historyButton: { backgroundColor: colors.boardRaised },
   moreButton: { flexGrow: 0, flexBasis: LARGE_TARGET_SIZE },
 }));

@@ -1,18 +1,16 @@
-import { use } from 'react';
 import { StyleSheet } from 'react-native';
-import { MaxFontScaleContext, Text } from './Text';
+import { Text } from './Text';
 import { RADIUS, SPACE, TONES, useColors, type Tone } from './theme';
 
 const MAX_FONT_SCALE = 1.4;
 
 export function Badge({ label, tone = 'divider' }: { label: string; tone?: Tone }) {
   const backgroundColor = useColors()[tone];
-  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_FONT_SCALE);
   return (
     <Text
       variant="label"
       color={TONES[tone]}
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.badge, { backgroundColor }]}
     >
       {label}

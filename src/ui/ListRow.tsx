@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { createStyles, layout, SPACE, TARGET_SIZE } from './theme';
 import { Touchable } from './Touchable';
+
+/** A row shares its width between columns, where larger text would break inside words. */
+const MAX_FONT_SCALE = 1.4;
 
 interface RowFrameProps {
   onPress?: () => void;
@@ -13,10 +16,15 @@ interface RowFrameProps {
 
 export function RowFrame({ onPress, accessibleName, children }: RowFrameProps) {
   const styles = useStyles();
-  if (!onPress) return <View style={styles.row}>{children}</View>;
+  const content = (
+    <MaxFontScaleContext value={Math.min(use(MaxFontScaleContext), MAX_FONT_SCALE)}>
+      {children}
+    </MaxFontScaleContext>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable aria-label={accessibleName} onPress={onPress} style={styles.row}>
-      {children}
+      {content}
     </Touchable>
   );
 }

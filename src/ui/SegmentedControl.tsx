@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string | null>({
           <Text
             variant="button"
             color={option === value ? 'onSelected' : 'text'}
-            maxFontSizeMultiplier={1.05}
+            maxFontSizeMultiplier={1}
             style={styles.label}
           >
             {getOptionLabel(option)}
@@ -48,5 +48,5 @@ const useStyles = createStyles((colors) => ({
   segment: { flex: 1, minHeight: TARGET_SIZE, justifyContent: 'center' },
   divided: { borderLeftWidth: 1, borderColor: colors.divider },
   selected: { backgroundColor: colors.selected },
-  label: { fontSize: 16, letterSpacing: 0, textAlign: 'center' },
+  label: { fontSize: 15, letterSpacing: 0, textAlign: 'center' },
 }));

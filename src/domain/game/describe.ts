@@ -1,4 +1,5 @@
 import { formatDate, formatDateTime } from '../format';
+import { memoizeByIdentity } from '../memoize';
 import { listAbbreviations } from '../names';
 import { getThrowPoints, listEnabledHouseKinds, type Rules } from './rules';
 import { getOpposingTeam, type Team } from './teams';
@@ -19,7 +20,7 @@ export function getPlayerName(players: PlayerNames, playerId: string): string {
 }
 
 /** For labels in which a long name would push out the words around it. No two results are equal. */
-export function abbreviateNames(players: PlayerNames): PlayerNames {
+export const abbreviateNames = memoizeByIdentity((players: PlayerNames): PlayerNames => {
   const entries = [...players].map(([id, { name }]) => ({
     id,
     name,
@@ -33,7 +34,7 @@ export function abbreviateNames(players: PlayerNames): PlayerNames {
       { name: abbreviations.find(isUnique) ?? name },
     ]),
   );
-}
+});
 
 export function joinPlayerNames(players: PlayerNames, playerIds: readonly string[]): string {
   return playerIds.map((id) => getPlayerName(players, id)).join(' & ');

@@ -15,7 +15,7 @@ export function Scoreboard({ game, players }: { game: Game; players: PlayerNames
           <Badge label={`Team ${team}`} tone={`team${team}`} />
           {game.winner === team && <Badge label="Winner" tone="accent" />}
         </View>
-        <Text variant="heading" color="onBoard">
+        <Text variant="heading" color="onBoard" maxFontSizeMultiplier={1}>
           {joinPlayerNames(players, game.lineup[team])}
         </Text>
       </View>

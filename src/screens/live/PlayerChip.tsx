@@ -8,6 +8,7 @@ import { Touchable } from '../../ui/Touchable';
 
 interface PlayerChipProps {
   name: string;
+  shortName: string;
   team: Team;
   isSelected: boolean;
   /** Tapping the chip records a catch. */
@@ -15,7 +16,14 @@ interface PlayerChipProps {
   onPress: () => void;
 }
 
-export function PlayerChip({ name, team, isSelected, isCatchTarget, onPress }: PlayerChipProps) {
+export function PlayerChip({
+  name,
+  shortName,
+  team,
+  isSelected,
+  isCatchTarget,
+  onPress,
+}: PlayerChipProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[isSelected ? 'accent' : (`team${team}` as const)];
   return (
@@ -37,7 +45,7 @@ export function PlayerChip({ name, team, isSelected, isCatchTarget, onPress }: P
         </Text>
       </View>
       <Text variant="captionStrong" color="onBoard" numberOfLines={1} style={styles.name}>
-        {name}
+        {shortName}
       </Text>
       {isCatchTarget && (
         <View style={styles.caption}>
@@ -62,7 +70,7 @@ const useStyles = createStyles((colors) => ({
   name: {
     maxWidth: '100%',
     marginTop: -SPACE.xs,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: 6,
     paddingVertical: 1,
     borderRadius: RADIUS,
     overflow: 'hidden',

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { GameView } from '../../db/games/gameQueries';
-import { getPlayerName } from '../../domain/game/describe';
+import { abbreviateNames, getPlayerName } from '../../domain/game/describe';
 import { interpretGesture } from '../../domain/game/gestures';
 import type { Team } from '../../domain/game/teams';
 import { listTeamsAtGamePoint } from '../../domain/game/winning';
@@ -33,6 +33,7 @@ export function TeamSide({
     return (
       <PlayerChip
         name={getPlayerName(players, playerId)}
+        shortName={getPlayerName(abbreviateNames(players), playerId)}
         team={team}
         isSelected={playerId === controls.selectedId}
         isCatchTarget={interpretGesture(game, controls.selectedId, tap).type === 'record'}

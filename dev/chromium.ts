@@ -2,6 +2,12 @@ import { sync as findExecutable } from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+export const PHONE_CONTEXT = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+};
+
 export function getChromiumLaunchOptions() {
   const executablePath =
     (process.env.CHROMIUM_PATH as string | undefined) ??

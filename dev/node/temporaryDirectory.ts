@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -8,6 +8,12 @@ export function createTemporaryDirectory(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'beer-die-'));
   directories.push(directory);
   return directory;
+}
+
+export function copyToTemporaryDirectory(source: string): string {
+  const copy = createTemporaryDirectory();
+  cpSync(source, copy, { recursive: true });
+  return copy;
 }
 
 export function deleteTemporaryDirectories(): void {

@@ -1,10 +1,13 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from '../dev/chromium';
+import { getChromiumLaunchOptions, PHONE_CONTEXT } from '../dev/chromium';
 
 const PORT = 8137;
 
 export default defineConfig({
-  testDir: 'browser',
+  projects: [
+    { name: 'browser', testDir: 'browser' },
+    { name: 'faults', testDir: 'faults', timeout: 3_600_000 },
+  ],
   outputDir: '../test-results',
   globalSetup: './browser/support/warmBundler.ts',
   fullyParallel: true,
@@ -14,9 +17,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: `http://localhost:${PORT}`,
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
+    ...PHONE_CONTEXT,
     actionTimeout: 30_000,
     launchOptions: getChromiumLaunchOptions(),
     screenshot: 'only-on-failure',

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
+import { findCenter } from './support/Touchscreen';
 
 async function playToSevenSix(app: AppDriver) {
   await app.startGame();
@@ -70,7 +71,7 @@ test('6. a long press removes the last action and recalculates the score', async
   page,
 }) => {
   await playThreeActions(app);
-  await app.touchscreen.longPressElement(page.getByLabel('Swipe area'));
+  await app.touchscreen.longPressPoint(await findCenter(page.getByLabel('Swipe area')));
   await app.expectScore(0, 0);
   await app.tapButtons('Log');
   await app.expectLog(['Ava – Miss', 'Ava – Valid']);

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { buildWorkbook } from '../support/sheets';
+import { buildWorkbook } from '../../dev/sample/workbook';
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
 

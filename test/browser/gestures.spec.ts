@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { findCenter } from './support/Touchscreen';
 
 test('a game scored by gestures across a reload gives each player the right numbers', async ({
   app,
@@ -42,7 +43,7 @@ for (const target of ['Cy', 'Point', 'Throw 1: Ava – Point']) {
     await app.startGame();
     await app.swipePoints('Ava', 2);
     await app.tapButtons('Log');
-    await app.touchscreen.longPressElement(app.getButton(target));
+    await app.touchscreen.longPressPoint(await findCenter(app.getButton(target)));
     await app.tapButtons('Miss');
     await app.expectLog(['Ava – Point', 'Ava – Miss']);
   });
@@ -51,7 +52,7 @@ for (const target of ['Cy', 'Point', 'Throw 1: Ava – Point']) {
 test('a swipe that starts on an opponent’s chip is no catch', async ({ app }) => {
   await app.startGame();
   await app.tapButtons('Ava');
-  await app.touchscreen.swipeFromElement(app.getButton('Cy'), 0, 50);
+  await app.touchscreen.swipeFromPoint(await findCenter(app.getButton('Cy')), 0, 50);
   await app.tapButtons('Log');
   await app.expectLog(['Ava – Miss']);
 });
@@ -59,7 +60,7 @@ test('a swipe that starts on an opponent’s chip is no catch', async ({ app }) 
 test('a diagonal swipe shows a hint', async ({ app, page }) => {
   await app.startGame();
   await app.tapButtons('Ava');
-  await app.touchscreen.swipeFromElement(page.getByLabel('Swipe area'), 70, -70);
+  await app.touchscreen.swipeFromPoint(await findCenter(page.getByLabel('Swipe area')), 70, -70);
   await app.expectText('Swipe straight, and a little further');
 });
 
@@ -77,7 +78,9 @@ test('a mouse drag from a chip is a swipe and no click', async ({ app, page }) =
 test('a double tap on Start creates one game and no throw', async ({ app }) => {
   await app.tapButtons('New game');
   await app.enterNames(['Ava', 'Ben', 'Cy']);
-  await app.touchscreen.doubleTapElement(app.getButton('Start'));
+  const startButton = await findCenter(app.getButton('Start'));
+  await app.touchscreen.tapPoint(startButton);
+  await app.touchscreen.tapPoint(startButton);
   await app.tapButtons('Log');
   await app.expectText('No throws yet');
   await app.tapButtons('Menu', 'Exit');

@@ -1,5 +1,5 @@
 import type { ESLint } from 'eslint';
-import { runPackageScript } from './runCommand';
+import { runPackageScript } from '../../dev/node/runCommand';
 
 const VIOLATIONS = [
   ["import '../db/store';", 'import/no-restricted-paths'],

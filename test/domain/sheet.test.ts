@@ -1,7 +1,8 @@
 import { zipSync } from 'fflate';
+import { buildWorkbook } from '../../dev/sample/workbook';
 import { parseDateCell } from '../../src/domain/sheet/dates';
 import type { SheetOptions } from '../../src/domain/sheet/types';
-import { buildWorkbook, describeSheetGame, readSheetContent } from '../support/sheets';
+import { describeSheetGame, readSheetContent } from '../support/sheets';
 
 const HEADER = 'Date,Team A,Team B,Result';
 const CLEAN_SHEET = `${HEADER}\n2025-08-23,Noé & Pia,Raj & Sol,7-4\n`;

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Touchscreen } from './Touchscreen';
+import { findCenter, type Touchscreen } from './Touchscreen';
 
 const SWIPE_DELTAS = { up: [0, -90], down: [0, 90], left: [-90, 0], right: [90, 0] } as const;
 
@@ -48,7 +48,11 @@ export class AppDriver {
 
   async swipeTable(direction: keyof typeof SWIPE_DELTAS): Promise<void> {
     const [deltaX, deltaY] = SWIPE_DELTAS[direction];
-    await this.touchscreen.swipeFromElement(this.page.getByLabel('Swipe area'), deltaX, deltaY);
+    await this.touchscreen.swipeFromPoint(
+      await findCenter(this.page.getByLabel('Swipe area')),
+      deltaX,
+      deltaY,
+    );
   }
 
   /** Scores by the specification's gestures alone. */

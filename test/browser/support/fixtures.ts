@@ -22,7 +22,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     });
 
     await page.goto('/');
-    await runTest(new AppDriver(page, new Touchscreen(await context.newCDPSession(page))));
+    await runTest(new AppDriver(page, new Touchscreen(page, await context.newCDPSession(page))));
     expect(problems).toEqual([]);
   },
 });

@@ -10,7 +10,7 @@ export const PHONE_CONTEXT = {
 
 export function getChromiumLaunchOptions() {
   const executablePath =
-    (process.env.CHROMIUM_PATH as string | undefined) ??
+    process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => findExecutable(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new Error(

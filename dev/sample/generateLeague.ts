@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { createGame, markAbandoned, markFinished } from '../../src/domain/game/lifecycle';
 import { DEFAULT_RULES } from '../../src/domain/game/rules';
 import type { GameWithActions } from '../../src/domain/game/types';
-import type { Player, Table } from '../../src/domain/league';
+import { createPlayer, type Player, type Table } from '../../src/domain/league';
 import { createRandom, type Random } from './random';
 import { simulateGame } from './simulateGame';
 
@@ -62,7 +62,7 @@ export function generateLeague(
 
   const players = range(playerCount).map((index): Player => {
     const name = buildName(index, FIRST_NAMES, (pass) => LAST_NAMES[pass] ?? String(pass));
-    return { id: random.createId(), name, createdAt, archived: false };
+    return createPlayer(random.createId(), name, createdAt);
   });
   const tables = range(tableCount).map((index): Table => {
     const name = buildName(index, TABLE_NAMES, (pass) => (pass > 0 ? String(pass + 1) : ''));

@@ -17,7 +17,8 @@ async function printGames(): Promise<void> {
   const worksheets = await decodeSheetFile(await readFile(absolutePath));
   const sheetNames = worksheets.map(({ name }) => name).join(', ');
   const worksheet = worksheets.find(({ name }) => name === (flags.sheet ?? name));
-  if (!worksheet) throw new UserFacingError(`--sheet must be one of ${sheetNames}`);
+  if (!worksheet)
+    throw new UserFacingError(`--sheet: the file has ${sheetNames || 'no worksheets'}`);
   if (worksheets.length > 1)
     console.error(`Reading ${worksheet.name} of ${sheetNames}. Choose with --sheet NAME.`);
 

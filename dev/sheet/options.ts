@@ -4,7 +4,7 @@ import { UserFacingError } from '../../src/domain/errors';
 import { getNameKey } from '../../src/domain/names';
 import { parseScoreCell } from '../../src/domain/sheet/cells';
 import { assignColumn } from '../../src/domain/sheet/columns';
-import { guessColumns } from '../../src/domain/sheet/guessColumns';
+import { guessColumns } from '../../src/domain/sheet/guess/guessColumns';
 import {
   COLUMN_ROLES,
   type ColumnMap,
@@ -15,7 +15,7 @@ import {
 export const FLAG_HINTS: Record<keyof SheetOptions, string> = {
   columns: `--column ROLE=HEADER, where ROLE is one of ${COLUMN_ROLES.join(', ')}`,
   winnerScore: '--winner-score N',
-  dateOrder: '--day-first or --month-first',
+  dateOrder: '--day-first, --month-first or --year-first',
 };
 
 const USAGE = [
@@ -28,6 +28,7 @@ const FLAGS = {
   'winner-score': { type: 'string' },
   'day-first': { type: 'boolean' },
   'month-first': { type: 'boolean' },
+  'year-first': { type: 'boolean' },
   column: { type: 'string', multiple: true },
   sheet: { type: 'string' },
 } as const;
@@ -74,5 +75,6 @@ export function buildSheetOptions(
     winnerScore: parseScoreCell(flags['winner-score'] ?? ''),
     ...(flags['day-first'] && { dateOrder: 'dayFirst' }),
     ...(flags['month-first'] && { dateOrder: 'monthFirst' }),
+    ...(flags['year-first'] && { dateOrder: 'yearFirst' }),
   };
 }

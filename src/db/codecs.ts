@@ -12,12 +12,14 @@ export const playerCodec: Codec<'players', Player> = {
     name: player.name,
     created_at: player.createdAt,
     archived: player.archived,
+    former_names_json: JSON.stringify(player.formerNames),
   }),
   decodeRow: (row) => ({
     id: row.id,
     name: row.name,
     createdAt: row.created_at,
     archived: Boolean(row.archived),
+    formerNames: JSON.parse(row.former_names_json) as string[],
   }),
 };
 

@@ -10,7 +10,7 @@ const indexedText = { type: 'string', isIndexed: true } as const;
 const indexedNumber = { type: 'number', isIndexed: true } as const;
 
 const COLUMNS = {
-  players: { name: text, created_at: number, archived: boolean },
+  players: { name: text, created_at: number, archived: boolean, former_names_json: text },
   tables: {
     name: text,
     photo_uri: optionalText,

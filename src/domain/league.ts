@@ -10,6 +10,8 @@ export interface Player {
   readonly name: string;
   readonly createdAt: number;
   readonly archived: boolean;
+  /** Names of the players that were merged into this one, which a results sheet may still use. */
+  readonly formerNames: readonly string[];
 }
 
 export interface Table {
@@ -39,6 +41,10 @@ export interface League {
   readonly imports: ReadonlyMap<string, SheetImport>;
   /** Oldest first. */
   readonly games: readonly Game[];
+}
+
+export function createPlayer(id: string, name: string, createdAt: number): Player {
+  return { id, name, createdAt, archived: false, formerNames: [] };
 }
 
 export function compareGames(first: Game, second: Game): number {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createTemporaryDirectory } from '../../dev/node/temporaryDirectory';
 import { runExpo } from '../../dev/node/runCommand';
+import { createTemporaryDirectory } from '../../dev/node/temporaryDirectory';
 
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 const COLD_EXPORT_TIMEOUT_MS = 1_200_000;

@@ -1,7 +1,7 @@
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
-import { createTemporaryDirectory } from '../../dev/node/temporaryDirectory';
 import { PROJECT_ROOT, runExpo } from '../../dev/node/runCommand';
+import { createTemporaryDirectory } from '../../dev/node/temporaryDirectory';
 
 // Prebuild edits package.json, so it runs on a copy of the project.
 const directory = createTemporaryDirectory();

@@ -55,6 +55,34 @@ describe.each(STORE_VARIANTS)('sheets on $adapterName', ({ openTestStore }) => {
     expect(await importContent(store, SHEET)).toBe(0);
   });
 
+  test('a merged name in a new row means the kept player', async () => {
+    await importContent(store, SHEET);
+    await mergePlayers(
+      store,
+      await findOrAddPlayer(store, 'Marc'),
+      await findOrAddPlayer(store, 'Mark'),
+    );
+    await importContent(store, `${SHEET}Marc,Pia,7-0`);
+    expect((await describeStoredResults(store)).at(-1)).toBe('Mark 7–0 Pia');
+  });
+
+  test('another undated sheet keeps a result that happens to repeat, once', async () => {
+    const otherSheet = 'Home,Away,Result\nRaj,Pia,7-0\nMark,Pia,7-4\nRaj,Mark,7-5';
+    await importContent(store, SHEET);
+    expect([
+      await importContent(store, otherSheet),
+      await importContent(store, otherSheet),
+    ]).toEqual([3, 0]);
+  });
+
+  test('reverting a sheet and then its longer version leaves no players', async () => {
+    await importContent(store, SHEET);
+    await importContent(store, `${SHEET}Mark,Pia,7-0`);
+    for (const importId of (await store.leagueCache.loadLeague()).imports.keys())
+      await revertImport(store, importId);
+    expect((await captureLeague(store)).players).toEqual([]);
+  });
+
   test('two phones that imported one sheet combine without duplicates', async () => {
     const otherPhone = await openTestStore('other');
     await Promise.all([importContent(store, SHEET), importContent(otherPhone, SHEET)]);
@@ -126,6 +154,14 @@ describe.each(STORE_VARIANTS)('sheets on $adapterName', ({ openTestStore }) => {
         expect((await exportBytes(subject)).toString()).toContain(`"'=1+1"`);
       },
     );
+
+    test('an exported row whose score was edited is reported', async () => {
+      const { games } = await readSheetContent(
+        (await exportBytes('games')).toString().replace('1,0,Finished', '0,1,Finished'),
+      );
+      const { problems } = await planImport(await store.leagueCache.loadLeague(), games);
+      expect(problems[0]?.reason).toContain('has this game with another score');
+    });
 
     test('a file starts with a byte order mark', async () => {
       expect((await exportBytes('games')).toString('hex', 0, 3)).toBe('efbbbf');

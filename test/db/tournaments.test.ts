@@ -105,6 +105,16 @@ describe.each(STORE_VARIANTS)('tournaments on $adapterName', ({ openTestStore })
     ).rejects.toThrow('still running');
   });
 
+  test('where two phones settled one match, the picked version advances', async () => {
+    await storeMatchWin(store, 'Ben vs Cy');
+    const otherPhone = await openTestStore('other');
+    await copyLeague(store, otherPhone);
+    await storeMatchWin(store, 'Ava vs Di');
+    await forfeitMatch(otherPhone, await findMatch(otherPhone, 'Ava vs Di'), 'A');
+    await copyLeague(otherPhone, store, [tournamentId]);
+    expect(await listPairings(store, 'ready')).toEqual(['Di vs Ben']);
+  });
+
   test('a restore combines the results that two phones entered', async () => {
     const otherPhone = await openTestStore('other');
     await copyLeague(store, otherPhone);

@@ -7,7 +7,7 @@ import { listPlayerIds, type Lineup } from '../../src/domain/game/teams';
 import type { ThrowKind } from '../../src/domain/game/throwKinds';
 import { createTeamPoint, createThrow } from '../../src/domain/game/throws';
 import type { Action, Game, GameWithActions, Throw } from '../../src/domain/game/types';
-import type { League } from '../../src/domain/league';
+import { createPlayer, type League } from '../../src/domain/league';
 import { createFixedClock, createSequentialIds } from './fakes';
 
 // Domain tests use a player's name as their id.
@@ -100,7 +100,7 @@ export function buildLeague(games: readonly Game[]): League {
   const tableIds = games.flatMap((game) => game.tableId ?? []);
   return {
     games,
-    players: new Map(playerIds.map((id) => [id, { id, name: id, createdAt: 0, archived: false }])),
+    players: new Map(playerIds.map((id) => [id, createPlayer(id, id, 0)])),
     tables: new Map(
       tableIds.map((id) => [
         id,

@@ -17,13 +17,9 @@ export async function createBackupBytes(store: Store): Promise<Uint8Array> {
 export async function copyLeague(
   source: Store,
   target: Store,
-  overwrittenGameIds?: string[],
+  overwrittenIds?: string[],
 ): Promise<void> {
-  await restoreBackup(
-    target,
-    await readBackup(await createBackupBytes(source)),
-    overwrittenGameIds,
-  );
+  await restoreBackup(target, await readBackup(await createBackupBytes(source)), overwrittenIds);
 }
 
 /** The whole content of a store, with names for player ids and bytes for photo paths. */

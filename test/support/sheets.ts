@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 import { importSheet } from '../../src/db/sheets/importSheet';
 import type { Store } from '../../src/db/store';
 import { decodeSheetFile } from '../../src/domain/sheet/decodeSheet';
-import { guessColumns } from '../../src/domain/sheet/guessColumns';
+import { guessColumns } from '../../src/domain/sheet/guess/guessColumns';
 import { readSheet } from '../../src/domain/sheet/readSheet';
 import type { SheetGame, SheetOptions } from '../../src/domain/sheet/types';
 

@@ -5,23 +5,27 @@ import { areActionsEqual } from '../../domain/game/actions';
 import type { Game, GameWithActions } from '../../domain/game/types';
 import type { League } from '../../domain/league';
 import { createYielder, type ProgressListener } from '../../domain/scheduling';
-import { mergeTournaments } from '../../domain/tournament/mergeTournaments';
+import {
+  mergeTournaments,
+  selectConflictingTournaments,
+} from '../../domain/tournament/mergeTournaments';
+import type { Tournament } from '../../domain/tournament/types';
 import { listIds } from '../games/gameBatches';
 import { fetchGamesWithActions } from '../games/gameReads';
 import type { Store } from '../store';
 
-export interface GameConflict {
+interface GameConflict {
   readonly stored: Game;
   readonly incoming: Game;
 }
 
-export interface RestorePlan {
+/** `players` and `tables` are this phone's, with those that the restore adds. */
+export interface RestorePlan extends Pick<League, 'players' | 'tables'> {
   readonly match: BackupMatch;
-  /** This phone's players and those that the restore adds. */
-  readonly players: League['players'];
   readonly newGameCount: number;
   readonly identicalGameCount: number;
   readonly conflicts: readonly GameConflict[];
+  readonly tournamentConflicts: readonly Tournament[];
   readonly newPhotoCount: number;
   /** Tournaments that are new or gain results. */
   readonly changedTournamentCount: number;
@@ -92,9 +96,13 @@ export async function planRestore(
     players: new Map(
       [...league.players.values(), ...match.newPlayers].map((player) => [player.id, player]),
     ),
+    tables: new Map(
+      [...league.tables.values(), ...match.newTables].map((table) => [table.id, table]),
+    ),
     newGameCount: newGames.length,
     identicalGameCount,
     conflicts,
+    tournamentConflicts: selectConflictingTournaments(league, match.tournaments),
     newPhotoCount: (await listMissingPhotos(store, league, backup, match)).length,
     changedTournamentCount: changedTournaments.length,
   };

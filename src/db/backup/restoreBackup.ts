@@ -31,24 +31,29 @@ async function prepareOverwrite(store: Store, incoming: GameWithActions): Promis
   return storedGames.flatMap((stored) => prepareGameReplace(store, stored, incoming));
 }
 
-async function restoreTournaments(store: Store, match: BackupMatch): Promise<void> {
+async function restoreTournaments(
+  store: Store,
+  match: BackupMatch,
+  overwrittenIds: readonly string[],
+): Promise<void> {
   const league = await store.leagueCache.loadLeague();
-  const changes = (await mergeTournaments(league, match.tournaments)).map((tournament) =>
-    league.tournaments.has(tournament.id)
-      ? prepareUpdate(tournamentCodec, tournament)
-      : prepareInsert(tournamentCodec, tournament),
+  const changes = (await mergeTournaments(league, match.tournaments, overwrittenIds)).map(
+    (tournament) =>
+      league.tournaments.has(tournament.id)
+        ? prepareUpdate(tournamentCodec, tournament)
+        : prepareInsert(tournamentCodec, tournament),
   );
   await commitChanges(store.database, changes);
 }
 
 /**
- * Adds what the league lacks, and overwrites only the games in `overwrittenGameIds`. Each record is
+ * Adds what the league lacks, and overwrites only the records in `overwrittenIds`. Each record is
  * written after those that it refers to, so the league is sound after every batch.
  */
 export function restoreBackup(
   store: Store,
   backup: Backup,
-  overwrittenGameIds: readonly string[] = [],
+  overwrittenIds: readonly string[] = [],
   onProgress?: ProgressListener,
 ): Promise<void> {
   return writeWithPhotoCleanup(store, async () => {
@@ -58,7 +63,7 @@ export function restoreBackup(
     const match = matchBackup(league, backup);
     await commitChanges(store.database, [
       ...match.newPlayers.map((player) => prepareInsert(playerCodec, player)),
-      ...match.newTables.map((table) => prepareInsert(tableCodec, { ...table, photoUri: null })),
+      ...match.newTables.map((table) => prepareInsert(tableCodec, table)),
       ...match.newImports.map((sheetImport) => prepareInsert(importCodec, sheetImport)),
     ]);
     await restorePhotos(store, backup, match);
@@ -67,13 +72,13 @@ export function restoreBackup(
       const changes: RowChange[][] = [];
       for (const incoming of backup.readGameFile(index).map(match.translateGame)) {
         if (!storedGames.has(incoming.game.id)) changes.push(prepareGameInsert(store, incoming));
-        else if (overwrittenGameIds.includes(incoming.game.id))
+        else if (overwrittenIds.includes(incoming.game.id))
           changes.push(await prepareOverwrite(store, incoming));
       }
       await commitChanges(store.database, changes.flat());
       onProgress?.((index + 1) / backup.gameFileCount);
       await yieldIfNeeded();
     }
-    await restoreTournaments(store, match);
+    await restoreTournaments(store, match, overwrittenIds);
   });
 }

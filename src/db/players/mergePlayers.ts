@@ -42,7 +42,11 @@ export function mergePlayers(
     }));
     await commitChanges(store.database, [
       ...tournaments.map((tournament) => prepareUpdate(tournamentCodec, tournament)),
-      prepareUpdate(playerCodec, { ...kept, archived: kept.archived && duplicate.archived }),
+      prepareUpdate(playerCodec, {
+        ...kept,
+        archived: kept.archived && duplicate.archived,
+        formerNames: [...kept.formerNames, duplicate.name, ...duplicate.formerNames],
+      }),
       prepareDelete('players', duplicateId),
     ]);
   });

@@ -1,5 +1,5 @@
 import { UserFacingError } from '../../domain/errors';
-import { listPlayerGames, type League, type Player } from '../../domain/league';
+import { createPlayer, listPlayerGames, type League, type Player } from '../../domain/league';
 import { parseName } from '../../domain/names';
 import {
   findRunningTournament,
@@ -25,12 +25,11 @@ export function requirePlayer(players: League['players'], playerId: string): Pla
 export function addPlayer(store: Store, name: string): Promise<Player> {
   return store.database.write(async () => {
     const players = await fetchEntityMap(store.database, playerCodec);
-    const player = {
-      id: store.ids.createId(),
-      name: parseName(name, players.values()),
-      createdAt: store.clock.getTime(),
-      archived: false,
-    };
+    const player = createPlayer(
+      store.ids.createId(),
+      parseName(name, players.values()),
+      store.clock.getTime(),
+    );
     await commitChanges(store.database, [prepareInsert(playerCodec, player)]);
     return player;
   });

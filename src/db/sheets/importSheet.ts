@@ -1,4 +1,4 @@
-import { listActiveTables, type SheetImport } from '../../domain/league';
+import { createPlayer, listActiveTables, type SheetImport } from '../../domain/league';
 import type { ProgressListener } from '../../domain/scheduling';
 import { buildImportedGames } from '../../domain/sheet/buildGames';
 import { planImport, type NameAliases } from '../../domain/sheet/planImport';
@@ -27,10 +27,13 @@ export function importSheet(
     if (plan.newGames.length === 0) return 0;
 
     const createdAt = store.clock.getTime();
-    const createRecord = (name: string) => ({ id: store.ids.createId(), name, createdAt });
-    const players = plan.newPlayerNames.map((name) => ({ ...createRecord(name), archived: false }));
+    const players = plan.newPlayerNames.map((name) =>
+      createPlayer(store.ids.createId(), name, createdAt),
+    );
     const tables = plan.newTableNames.map((name) => ({
-      ...createRecord(name),
+      id: store.ids.createId(),
+      name,
+      createdAt,
       photoUri: null,
       isPhotoRotated: false,
       deleted: false,

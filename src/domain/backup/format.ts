@@ -40,7 +40,9 @@ const linkSchema = z.object({ matchId: count, entrantIndexes: z.object({ A: coun
 export const leagueSchema = z.object({
   createdAt: timestamp,
   gameFileCount: count,
-  players: z.array(z.object({ id, name, createdAt: timestamp, archived: z.boolean() })),
+  players: z.array(
+    z.object({ id, name, createdAt: timestamp, archived: z.boolean(), formerNames: z.array(name) }),
+  ),
   tables: z.array(
     z.object({
       id,

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import { remapPlayers } from '../game/remapPlayers';
 import type { GameWithActions } from '../game/types';
-import type { League, Player, SheetImport } from '../league';
+import type { League, Player, SheetImport, Table } from '../league';
 import { getNameKey, MAX_NAME_LENGTH } from '../names';
 import type { Tournament } from '../tournament/types';
 import type { BackupLeague } from './format';
@@ -60,7 +60,7 @@ function matchRecords<Incoming extends NamedRecord>(
 /** A backup's records, translated to the ids that this phone uses. */
 export interface BackupMatch {
   readonly newPlayers: readonly Player[];
-  readonly newTables: BackupLeague['tables'];
+  readonly newTables: readonly Table[];
   readonly newImports: readonly SheetImport[];
   readonly tournaments: readonly Tournament[];
   readonly mapTableId: (backupId: string) => string;
@@ -73,7 +73,7 @@ export function matchBackup(league: League, backup: BackupLeague): BackupMatch {
   const keepsPlayerIds = backup.players.every(({ id }) => players.mapId(id) === id);
   return {
     newPlayers: players.added,
-    newTables: tables.added,
+    newTables: tables.added.map((table) => ({ ...table, photoUri: null })),
     // Their created ids stay unmapped: a record matched by name was not created by the import.
     newImports: backup.imports.filter(({ id }) => !league.imports.has(id)),
     tournaments: backup.tournaments.map((tournament) => ({

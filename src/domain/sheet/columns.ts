@@ -4,13 +4,21 @@ import { COLUMN_ROLES, ROLE_LABELS, type ColumnMap, type ColumnRole, type SheetR
 
 export const NAME_ROLES = { A: ['a1', 'a2', 'teamA'], B: ['b1', 'b2', 'teamB'] } as const;
 
-export const PLAYER_ROW_ROLES: readonly ColumnRole[] = ['game', 'team', 'player', 'score'];
+export const PLAYER_ROW_ROLES: readonly ColumnRole[] = [
+  'game',
+  'team',
+  'player',
+  'partner',
+  'score',
+];
 export const GAME_ROW_ROLES: readonly ColumnRole[] = [
   ...NAME_ROLES.A,
   ...NAME_ROLES.B,
   'scoreA',
   'scoreB',
+  'matchup',
   'result',
+  'winner',
 ];
 
 /** Pairs of role sets that describe the same data in two ways. */
@@ -18,6 +26,7 @@ const EXCLUSIVE_ROLE_SETS: readonly (readonly [readonly ColumnRole[], readonly C
   [['a1', 'a2'], ['teamA']],
   [['b1', 'b2'], ['teamB']],
   [['scoreA', 'scoreB'], ['result']],
+  [[...NAME_ROLES.A, ...NAME_ROLES.B], ['matchup']],
   [PLAYER_ROW_ROLES, GAME_ROW_ROLES],
 ];
 
@@ -55,12 +64,12 @@ export function isRowPerPlayer(columns: ColumnMap): boolean {
 /** User-facing names of the data that no column provides. */
 export function listMissingColumns(columns: ColumnMap): string[] {
   if (isRowPerPlayer(columns)) {
-    return PLAYER_ROW_ROLES.filter((role) => columns[role] === undefined).map(
-      (role) => `the ${ROLE_LABELS[role].toLowerCase()}`,
-    );
+    return (['game', 'player', 'score'] as const)
+      .filter((role) => columns[role] === undefined)
+      .map((role) => `the ${ROLE_LABELS[role].toLowerCase()}`);
   }
   return [
-    ...TEAMS.filter((team) => !hasAnyRole(columns, NAME_ROLES[team])).map(
+    ...TEAMS.filter((team) => !hasAnyRole(columns, [...NAME_ROLES[team], 'matchup'])).map(
       (team) => `Team ${team}’s players`,
     ),
     ...(hasAnyRole(columns, ['scoreA', 'scoreB', 'result']) ? [] : ['the scores']),

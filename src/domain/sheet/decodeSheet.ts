@@ -6,7 +6,7 @@ import { isScoreLike } from './cells';
 import { listMissingColumns } from './columns';
 import { decodeTextRows } from './decodeText';
 import { decodeWorkbook } from './decodeWorkbook';
-import { guessColumns } from './guessColumns';
+import { guessColumns } from './guess/guessColumns';
 import { interpretHeader } from './headers';
 import { assertSheetDimensions, SHEET_SIZE_LIMIT } from './limits';
 import type { SheetRow, Worksheet } from './types';

@@ -44,7 +44,7 @@ export function decodeTextRows(bytes: Uint8Array): SheetRow[] {
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) {
     throw new UserFacingError(
-      `Line ${rows[quoteError.row ?? 0]?.line ?? 1} has an unmatched quotation mark.`,
+      `Line ${rows[quoteError.row ?? 0]?.line ?? 1} has a stray quotation mark. Remove it, or save the file from a spreadsheet.`,
     );
   }
   return rows;

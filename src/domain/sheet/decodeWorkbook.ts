@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
+import { MANIFEST_ENTRY } from '../backup/format';
 import { UserFacingError } from '../errors';
 import { unzipWithinLimit } from '../files';
 import { UNPACKED_SHEET_LIMIT } from './limits';
@@ -21,6 +22,8 @@ export async function decodeWorkbook(
 ): Promise<{ name: string; rows: SheetRow[] }[]> {
   const entries = unzipWithinLimit(bytes, UNPACKED_SHEET_LIMIT);
   if (!entries) throw new UserFacingError(UNREADABLE_MESSAGE);
+  if (MANIFEST_ENTRY in entries)
+    throw new UserFacingError('This looks like a backup. Use “Restore a backup” for it.');
   try {
     // The library inflates large entries in a Worker, which Hermes lacks, so it gets them stored.
     const sheets = await readWorkbook(zipSync(entries, { level: 0 }).buffer);

@@ -2,22 +2,27 @@ import { deburr, lowerCase } from 'es-toolkit';
 import type { Team } from '../game/teams';
 
 const WORDS_BY_CONCEPT = {
-  date: 'date day when played timestamp datetime datum fecha data',
+  date: 'date day when played datetime datum fecha data',
+  timestamp: 'timestamp submitted',
   table: 'table venue location tisch mesa',
   status: 'status',
   id: 'id',
   game: 'game match spiel partido',
-  score: 'score scores points pts goals result results punkte puntos ergebnis resultado resultat',
-  player: 'player p name partner teammate spieler jugador joueur',
-  team: 'team t side pair duo players names mannschaft equipo equipe',
-  winner: 'winner winners winning win won w sieger gewinner ganador gagnant',
+  score:
+    'score scores points pts goals result results final punkte tore puntos ergebnis resultado resultat',
+  player: 'player p name offense offence defense defence front back spieler jugador joueur',
+  partner: 'partner teammate',
+  team: 'team teams t side pair duo players names matchup mannschaft equipo equipe',
+  winner: 'winner winners winning win wins won w sieger gewinner ganador gagnant',
   loser: 'loser losers losing lose loss lost l verlierer perdedor perdant',
-  sideA: 'a home red heim local',
-  sideB: 'b away visitor visitors blue opponent opponents opp gast visitante',
+  sideA: 'home red heim local',
+  sideB: 'away visitor visitors blue opponent opponents opp gast visitante',
+  letterA: 'a',
+  letterB: 'b',
   first: '1 one',
   second: '2 two',
   later: '3 4 5 6 three four',
-  filler: 's of the on final total no nr number',
+  filler: 's of the on who total no nr number',
 };
 
 type Concept = keyof typeof WORDS_BY_CONCEPT;
@@ -29,7 +34,31 @@ const CONCEPTS_BY_WORD = new Map(
 );
 
 /** In order of precedence: "Team score" is a score, and "Game date" is a date. */
-const SUBJECTS = ['score', 'date', 'table', 'status', 'player', 'team', 'game', 'id'] as const;
+const SUBJECTS = [
+  'score',
+  'timestamp',
+  'date',
+  'table',
+  'status',
+  'partner',
+  'player',
+  'team',
+  'game',
+  'id',
+] as const;
+
+const SIDES_BY_WORD: Partial<Record<Concept, Team>> = {
+  winner: 'A',
+  loser: 'B',
+  sideA: 'A',
+  sideB: 'B',
+};
+const SIDES_BY_LETTER: Partial<Record<Concept, Team>> = { letterA: 'A', letterB: 'B' };
+const SIDES_BY_NUMBER: Partial<Record<Concept, Team>> = { first: 'A', second: 'B' };
+
+const NOTE_PATTERN = /[([].*?[)\]]/g;
+/** Known words that were typed without a separator, as in "teamascore". */
+const COMPOUND_PATTERN = /^(team|player|score|home|away|winner|loser)([ab])?(score|player|team)?$/;
 
 export interface HeaderMeaning {
   readonly subject: (typeof SUBJECTS)[number];
@@ -38,53 +67,50 @@ export interface HeaderMeaning {
   readonly isSecond: boolean;
   /** The header says that its side won or lost. Winners are Team A. */
   readonly statesOutcome: boolean;
-}
-
-const NOTE_PATTERN = /[([](?!(?:\w|home|away)[)\]]).*?[)\]]/gi;
-/** Known words that were typed without a separator, as in "teamascore". */
-const COMPOUND_PATTERN = /^(team|player|score|home|away|winner|loser)([ab])?(score|player|team)?$/;
-
-function listConcepts(header: string): (Concept | undefined)[] {
-  const words = lowerCase(deburr(header).replace(NOTE_PATTERN, '')).split(' ');
-  return words
-    .flatMap((word) => COMPOUND_PATTERN.exec(word)?.slice(1) ?? word)
-    .filter(Boolean)
-    .map((word) => CONCEPTS_BY_WORD.get(word));
-}
-
-function findSide(
-  concepts: readonly (Concept | undefined)[],
-  subject: HeaderMeaning['subject'] | undefined,
-): Team | undefined {
-  if (concepts.includes('winner') || concepts.includes('sideA')) return 'A';
-  if (concepts.includes('loser') || concepts.includes('sideB')) return 'B';
-  // A number names a side in "Team 1" and "Score 1", and a partner in "Player 1".
-  const ordinal = concepts.find(
-    (concept, index) =>
-      (concept === 'first' || concept === 'second') &&
-      (subject === 'score' || concepts[index - 1] === 'team'),
-  );
-  return ordinal && (ordinal === 'first' ? 'A' : 'B');
+  /** The header is about one player, as in "P1 points". */
+  readonly isIndividual: boolean;
 }
 
 /** Returns undefined if any word is unknown, so that "Team A sinks" is not taken for a team. */
+function parseConcepts(text: string): Concept[] | undefined {
+  const words = lowerCase(deburr(text))
+    .split(' ')
+    .flatMap((word) => COMPOUND_PATTERN.exec(word)?.slice(1) ?? word);
+  const concepts = words.filter(Boolean).map((word) => CONCEPTS_BY_WORD.get(word));
+  return concepts.every((concept) => concept !== undefined) ? concepts : undefined;
+}
+
+function findSide(concepts: readonly Concept[]): Team | undefined {
+  const findIn = (sides: Partial<Record<Concept, Team>>, candidates = concepts) =>
+    candidates.map((concept) => sides[concept]).find(Boolean);
+  const afterTeam = concepts.filter((_, index) => concepts[index - 1] === 'team');
+  // In "Player 1A" either symbol could be the side, so the position of the column decides.
+  const numberIndex = concepts.findIndex((concept) => SIDES_BY_NUMBER[concept]);
+  return (
+    findIn({ ...SIDES_BY_LETTER, ...SIDES_BY_NUMBER }, afterTeam) ??
+    findIn({ sideA: 'A', sideB: 'B' }) ??
+    findIn(
+      { ...SIDES_BY_WORD, ...SIDES_BY_LETTER },
+      concepts.filter(
+        (concept, index) => SIDES_BY_WORD[concept] || numberIndex < 0 || index < numberIndex,
+      ),
+    ) ??
+    (concepts.includes('score') ? findIn(SIDES_BY_NUMBER) : undefined)
+  );
+}
+
 export function interpretHeader(header: string): HeaderMeaning | undefined {
-  const concepts = listConcepts(header);
-  if (concepts.includes(undefined)) return undefined;
+  const concepts = parseConcepts(header) ?? parseConcepts(header.replace(NOTE_PATTERN, '')) ?? [];
   const namedSubject = SUBJECTS.find((candidate) => concepts.includes(candidate));
-  const side = findSide(concepts, namedSubject);
+  const side = findSide(concepts);
   if (!namedSubject && !side) return undefined;
 
-  const isNumbered = concepts.some(
-    (concept) => concept === 'first' || concept === 'second' || concept === 'later',
-  );
-  const isIndividualScore =
-    namedSubject === 'score' && concepts.includes('player') && concepts.includes('team');
-  if (isIndividualScore) return undefined;
+  const isNumbered = concepts.some((concept) => SIDES_BY_NUMBER[concept] || concept === 'later');
   return {
     subject: namedSubject ?? (isNumbered ? 'player' : 'team'),
     side,
     isSecond: concepts.at(-1) === 'second',
     statesOutcome: concepts.includes('winner') || concepts.includes('loser'),
+    isIndividual: concepts.includes('player') || concepts.includes('partner'),
   };
 }

@@ -5,14 +5,15 @@ import { mapTeams, MAX_TEAM_SIZE, type ByTeam, type Team } from '../game/teams';
 import type { Score } from '../game/types';
 import { ID_PATTERN } from '../ids';
 import { getNameError, getNameKey, MAX_NAME_LENGTH, normalizeName } from '../names';
-import { parseScoreCell, unescapeFormula } from './cells';
+import { isPlaceholder, parseScoreCell, unescapeFormula } from './cells';
 import { getCell } from './columns';
 import { parseDateCell } from './dates';
 import type { ColumnMap, DateOrder, SheetGame, SheetRow } from './types';
 
 // A UserFacingError thrown while parsing a game makes its rows unusable, and gives the reason.
 
-const NO_PARTNER_PATTERN = /^(?:[-–—?]+|#?n\/a|none|null)$/i;
+/** A spreadsheet's error value, or a character that could not be decoded. */
+const UNREADABLE_PATTERN = /^#(?:REF!|NAME\?|VALUE!)$|\uFFFD/;
 const UNFINISHED_STATUS_PATTERN = /progress|abandon|cancel|postpon|void|scheduled|unfinished/i;
 
 /** The part of a game that each layout stores in its own way. */
@@ -38,7 +39,8 @@ function createNameParser(): (cell: string) => string {
         `“${name.slice(0, MAX_NAME_LENGTH)}…” is longer than ${MAX_NAME_LENGTH} characters`,
       );
     }
-    if (name.includes('\uFFFD')) throw new UserFacingError(`“${name}” has an unreadable character`);
+    if (UNREADABLE_PATTERN.test(name))
+      throw new UserFacingError(`“${name}” is not a readable name`);
     namesByKey.set(key, name);
     return name;
   });
@@ -70,7 +72,7 @@ export function createGameParser(columns: ColumnMap, dateOrder: DateOrder) {
     const { nameCells, score } = parseResult();
     const id = ID_PATTERN.exec(getCell(row, columns.id))?.[0] ?? null;
     // The app's own export has no placeholders, so there "None" is somebody's name.
-    const isName = (cell: string) => id !== null || !NO_PARTNER_PATTERN.test(cell);
+    const isName = (cell: string) => id !== null || !isPlaceholder(cell);
     const names = mapTeams((team) => parseTeam(nameCells[team].filter(isName), team));
     const sharedName = names.A.find((name) => names.B.includes(name));
     const reason = sharedName ? `${sharedName} is on both teams` : getResultScoreError(score);

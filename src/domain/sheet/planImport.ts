@@ -1,11 +1,14 @@
-import { uniq } from 'es-toolkit';
+import { isEqual, partition, uniq } from 'es-toolkit';
 import { getLineupError, mapTeams } from '../game/teams';
-import { listActiveTables, type League } from '../league';
+import { indexGamesById, listActiveTables, type League } from '../league';
 import { createSimilarNameFinder, getNameKey, type Named } from '../names';
 import { mapInSlices } from '../scheduling';
 import { identifyGames, selectNewGames, type IdentifiedGame } from './gameIdentity';
 import { sortIntoPlayingOrder } from './playingOrder';
 import type { RowProblem, SheetGame } from './types';
+
+const EDITED_GAME_REASON =
+  'This phone has this game with another score. Correct it in the app, or clear the row’s ID to add it as a new game';
 
 /** Maps a spelling in the sheet to the name that the user says it means. */
 export type NameAliases = ReadonlyMap<string, string>;
@@ -18,6 +21,8 @@ export interface SimilarName {
 export interface ImportPlan {
   /** In playing order. */
   readonly newGames: readonly IdentifiedGame[];
+  /** The ids of all the sheet's games, new or not. */
+  readonly gameIds: ReadonlySet<string>;
   readonly knownGameCount: number;
   readonly newPlayerNames: readonly string[];
   readonly newTableNames: readonly string[];
@@ -46,6 +51,26 @@ async function listSimilarNames(
   return pairs.flat();
 }
 
+/** Maps each name that was merged into another player, and that nobody has taken since, to that player. */
+function findMergedNames(league: League, games: readonly SheetGame[]): NameAliases {
+  const players = [...league.players.values()];
+  const currentNames = new Map(
+    players.flatMap(({ name, formerNames }) =>
+      formerNames.map((formerName) => [getNameKey(formerName), name] as const),
+    ),
+  );
+  const unknownNames = selectUnknownNames(
+    games.flatMap(({ names }) => [...names.A, ...names.B]),
+    players,
+  );
+  return new Map(
+    unknownNames.flatMap((name) => {
+      const currentName = currentNames.get(getNameKey(name));
+      return currentName === undefined ? [] : [[name, currentName] as const];
+    }),
+  );
+}
+
 function resolveAlias(name: string, aliases: NameAliases): string {
   const alias = aliases.get(name);
   return alias === undefined ? name : resolveAlias(alias, aliases);
@@ -56,9 +81,17 @@ export async function planImport(
   sheetGames: readonly SheetGame[],
   aliases: NameAliases = new Map(),
 ): Promise<ImportPlan> {
-  const identified = await identifyGames(sortIntoPlayingOrder(sheetGames));
+  const storedGames = indexGamesById(league.games);
+  const [editedGames, usableGames] = partition(
+    sheetGames,
+    ({ id, score }) => !isEqual(storedGames.get(id ?? '')?.score ?? score, score),
+  );
+  const identified = await identifyGames(league, sortIntoPlayingOrder(usableGames));
+  const allAliases = new Map([...findMergedNames(league, sheetGames), ...aliases]);
   const aliased = await mapInSlices(identified, (game) => {
-    const names = mapTeams((team) => game.names[team].map((name) => resolveAlias(name, aliases)));
+    const names = mapTeams((team) =>
+      game.names[team].map((name) => resolveAlias(name, allAliases)),
+    );
     return { game: { ...game, names }, reason: getLineupError(names) };
   });
   const games = aliased.flatMap(({ game, reason }) => (reason ? [] : game));
@@ -76,6 +109,10 @@ export async function planImport(
       listActiveTables(league),
     ),
     similarNames: await listSimilarNames(league, newPlayerNames),
-    problems: aliased.flatMap(({ game, reason }) => (reason ? { line: game.line, reason } : [])),
+    problems: [
+      ...editedGames.map(({ line }) => ({ line, reason: EDITED_GAME_REASON })),
+      ...aliased.flatMap(({ game, reason }) => (reason ? { line: game.line, reason } : [])),
+    ],
+    gameIds: new Set(identified.map(({ id }) => id)),
   };
 }

@@ -1,12 +1,13 @@
-import { uniq } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { UserFacingError } from '../errors';
 import { mapTeams } from '../game/teams';
 import { getNameKey } from '../names';
+import { parseScoreCell, splitTeamCell } from './cells';
 import { getCell } from './columns';
 import { requireScore, type RawResult } from './parseGame';
 import type { ColumnMap, SheetRow } from './types';
 
-// The layout with one row per player.
+// The layout with one row per player, or per team.
 
 const TEAM_B_PATTERN = /\b(?:b|2|away)$/;
 
@@ -21,7 +22,7 @@ function fillDown(rows: readonly SheetRow[], columnIndex: number | undefined): s
 /** A lone player beside a game of three is one game with a typo, which must not become one against two. */
 function joinStrayRows(groups: readonly RowGroup[], columns: ColumnMap): RowGroup[] {
   const isStray = ([row, ...others]: RowGroup) =>
-    others.length === 0 && getCell(row, columns.team) !== '';
+    others.length === 0 && getCell(row, columns.team ?? columns.score) !== '';
   const joined: RowGroup[] = [];
   for (const group of groups) {
     const previous = joined.at(-1);
@@ -50,14 +51,33 @@ export function groupRowsByGame(rows: readonly SheetRow[], columns: ColumnMap): 
   return joinStrayRows([...groups.values()], columns);
 }
 
+/** Without a team column, teammates are the rows that share a score. */
+function groupRowsByTeam(rows: RowGroup, columns: ColumnMap): SheetRow[][] {
+  const rowLabels = fillDown(rows, columns.team ?? columns.score);
+  const isTeamB = (label: string) =>
+    Number(columns.team !== undefined && TEAM_B_PATTERN.test(label));
+  return uniq(rowLabels)
+    .sort((first, second) => isTeamB(first) - isTeamB(second))
+    .map((label) => rows.filter((_, index) => rowLabels[index] === label));
+}
+
+function listDistinctScores(teamRows: readonly SheetRow[], columns: ColumnMap): string[] {
+  return uniqBy(teamRows.map((row) => getCell(row, columns.score)).filter(Boolean), parseScoreCell);
+}
+
+export function hasIndividualScores(rows: readonly SheetRow[], columns: ColumnMap): boolean {
+  const teams = groupRowsByGame(rows, columns).flatMap((group) => groupRowsByTeam(group, columns));
+  return (
+    teams.filter((teamRows) => listDistinctScores(teamRows, columns).length > 1).length >
+    teams.length / 5
+  );
+}
+
 function readTeamScore(teamRows: readonly SheetRow[], columns: ColumnMap): number {
-  const cells = teamRows.map((row) => getCell(row, columns.score)).filter(Boolean);
-  if (uniq(cells.map(requireScore)).length > 1) {
-    throw new UserFacingError(
-      `Teammates have different team scores (${cells.slice(0, 2).join(' and ')})`,
-    );
-  }
-  return requireScore(cells[0] ?? '');
+  const [cell = '', otherCell] = listDistinctScores(teamRows, columns);
+  if (otherCell)
+    throw new UserFacingError(`Teammates have different team scores (${cell} and ${otherCell})`);
+  return requireScore(cell);
 }
 
 export function parsePlayerRows(rows: RowGroup, columns: ColumnMap): RawResult {
@@ -67,18 +87,18 @@ export function parsePlayerRows(rows: RowGroup, columns: ColumnMap): RawResult {
   if ([columns.game, columns.date].some((index) => uniq(fillDown(rows, index)).length > 1)) {
     throw new UserFacingError('These rows look like one game, but differ in their game or date');
   }
-  const rowLabels = fillDown(rows, columns.team);
-  const labels = uniq(rowLabels).sort(
-    (first, second) => Number(TEAM_B_PATTERN.test(first)) - Number(TEAM_B_PATTERN.test(second)),
-  );
-  if (labels.length !== 2)
-    throw new UserFacingError(`This game needs two teams and has ${labels.length}`);
+  const teams = groupRowsByTeam(rows, columns);
+  const [A, B, extra] = teams;
+  if (!A || !B || extra)
+    throw new UserFacingError(`This game needs two teams and has ${teams.length}`);
 
-  const teamRows = mapTeams((team) =>
-    rows.filter((_, index) => rowLabels[index] === labels[team === 'A' ? 0 : 1]),
-  );
+  const teamRows = { A, B };
+  const readNameCells = (row: SheetRow) => [
+    ...splitTeamCell(getCell(row, columns.player), false),
+    getCell(row, columns.partner),
+  ];
   return {
-    nameCells: mapTeams((team) => teamRows[team].map((row) => getCell(row, columns.player))),
+    nameCells: mapTeams((team) => teamRows[team].flatMap(readNameCells)),
     score: mapTeams((team) => readTeamScore(teamRows[team], columns)),
   };
 }

@@ -2,7 +2,7 @@ import { UserFacingError } from '../errors';
 import { mapInSlices } from '../scheduling';
 import { getCell, isRowPerPlayer, listMissingColumns } from './columns';
 import { inferDateOrder } from './dates';
-import { findDeclaredWinner, findUnscoredTeam, parseGameRow } from './gameRows';
+import { createGameRowParser, findDeclaredWinner, findUnscoredTeam } from './gameRows';
 import { createGameParser } from './parseGame';
 import { groupRowsByGame, parsePlayerRows, type RowGroup } from './playerRows';
 import type { DateOrder, SheetOptions, SheetQuestion, SheetReading, Worksheet } from './types';
@@ -38,7 +38,7 @@ async function parseRows(
 ) {
   const { columns } = options;
   const parseGame = createGameParser(columns, dateOrder);
-  const declaredWinner = findDeclaredWinner(headers, columns);
+  const parseGameRow = createGameRowParser(headers, options);
   const hasPlayerRows = isRowPerPlayer(columns);
   const groups = hasPlayerRows
     ? groupRowsByGame(rows, columns)
@@ -49,9 +49,7 @@ async function parseRows(
     try {
       return {
         game: parseGame(row, () =>
-          hasPlayerRows
-            ? parsePlayerRows(group, columns)
-            : parseGameRow(row, options, declaredWinner),
+          hasPlayerRows ? parsePlayerRows(group, columns) : parseGameRow(row),
         ),
       };
     } catch (error) {
@@ -70,10 +68,12 @@ export async function readSheet(
   options: SheetOptions,
 ): Promise<SheetReading> {
   const questions = listLayoutQuestions(worksheet, options);
-  const inferred = inferDateOrder(worksheet.rows.map((row) => getCell(row, options.columns.date)));
+  const inferred = await inferDateOrder(
+    worksheet.rows.map((row) => getCell(row, options.columns.date)),
+  );
   const dateOrder = options.dateOrder ?? ('order' in inferred ? inferred.order : undefined);
   if ('ambiguousCell' in inferred) {
-    const message = `In a date such as ${inferred.ambiguousCell}, which comes first: the day or the month?`;
+    const message = `In a date such as ${inferred.ambiguousCell}, what comes first?`;
     questions.push({ option: 'dateOrder', message, isAnswered: dateOrder !== undefined });
   }
   if (!dateOrder || questions.some((question) => !question.isAnswered)) {

@@ -25,11 +25,14 @@ export const ROLE_LABELS = {
   b2: 'Team B player 2',
   teamB: 'Team B, both names',
   scoreB: 'Team B score',
+  matchup: 'Both teams, as in Ava vs Cy',
+  winner: 'Who won',
   result: 'Both scores, as in 7–5',
   table: 'Table',
   game: 'Player’s game',
   team: 'Player’s team',
   player: 'Player',
+  partner: 'Player’s partner',
   score: 'Player’s team score',
   id: 'Game ID from this app',
   status: 'Status',
@@ -42,7 +45,9 @@ export const COLUMN_ROLES = Object.keys(ROLE_LABELS) as readonly ColumnRole[];
 /** Zero-based column index of each assigned role. */
 export type ColumnMap = Readonly<Partial<Record<ColumnRole, number>>>;
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export interface SheetOptions {
   readonly columns: ColumnMap;

@@ -4,7 +4,7 @@ import { importSheet } from '../../db/sheets/importSheet';
 import { previewImport, type ImportDraft, type ImportPreview } from '../../db/sheets/previewImport';
 import type { Store } from '../../db/store';
 import { formatCount } from '../../domain/format';
-import { guessColumns } from '../../domain/sheet/guessColumns';
+import { guessColumns } from '../../domain/sheet/guess/guessColumns';
 import type { Worksheet } from '../../domain/sheet/types';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
@@ -28,9 +28,12 @@ export interface SheetFile {
   worksheets: [Worksheet, ...Worksheet[]];
 }
 
-function createDraft({ worksheets }: SheetFile, worksheetName?: string): ImportDraft {
+function createDraft(
+  { name: fileName, worksheets }: SheetFile,
+  worksheetName?: string,
+): ImportDraft {
   const worksheet = worksheets.find(({ name }) => name === worksheetName) ?? worksheets[0];
-  return { worksheet, columns: guessColumns(worksheet), aliases: new Map() };
+  return { fileName, worksheet, columns: guessColumns(worksheet), aliases: new Map() };
 }
 
 function observePreview(store: Store, draft: ImportDraft) {

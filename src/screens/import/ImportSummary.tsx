@@ -6,6 +6,7 @@ import { compareNames } from '../../domain/names';
 import { getNoonTimestamp } from '../../domain/sheet/buildGames';
 import type { NameAliases, SimilarName } from '../../domain/sheet/planImport';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { NumberPlate } from '../../ui/NumberPlate';
 import { PagedRows } from '../../ui/PagedRows';
 import { RowSection, Section } from '../../ui/Section';
@@ -60,7 +61,7 @@ function SimilarNames({ preview: { draft, plan }, onAliasesChange }: ImportSumma
 }
 
 export function ImportSummary(props: ImportSummaryProps) {
-  const { plan, problems } = props.preview;
+  const { plan, problems, warnings } = props.preview;
   const knownNote = `${formatCount(plan.knownGameCount, 'game is', 'games are')} already on this phone.`;
   return (
     <>
@@ -77,10 +78,15 @@ export function ImportSummary(props: ImportSummaryProps) {
           />
         ))}
       </RowSection>
+      {warnings.map((warning) => (
+        <Section key={warning}>
+          <Notice message={warning} />
+        </Section>
+      ))}
       {problems.length > 0 && (
         <RowSection
           title={`${formatCount(problems.length, 'row')} cannot be used`}
-          note="Fix the sheet and choose it again, or go on without them."
+          note="You can go on without them, or change the columns below."
         >
           <PagedRows
             items={problems}

@@ -1,5 +1,10 @@
 import { parseScoreCell } from '../../domain/sheet/cells';
-import type { DateOrder, SheetOptions, SheetQuestion } from '../../domain/sheet/types';
+import {
+  DATE_ORDERS,
+  type DateOrder,
+  type SheetOptions,
+  type SheetQuestion,
+} from '../../domain/sheet/types';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Notice } from '../../ui/Notice';
 import { TextField } from '../../ui/TextField';
@@ -7,6 +12,7 @@ import { TextField } from '../../ui/TextField';
 const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   dayFirst: 'Day first',
   monthFirst: 'Month first',
+  yearFirst: 'Year first',
 };
 
 interface QuestionNoticeProps {
@@ -38,9 +44,9 @@ export function QuestionNotice({
     case 'dateOrder':
       return (
         <Notice message={message}>
-          <ChipGroup<DateOrder>
+          <ChipGroup
             label="Date order"
-            options={['dayFirst', 'monthFirst']}
+            options={DATE_ORDERS}
             value={options.dateOrder}
             getOptionLabel={(order) => DATE_ORDER_LABELS[order]}
             onChange={(dateOrder) => onChange({ dateOrder })}

@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { planRestore, type RestorePlan } from '../../db/backup/planRestore';
 import { restoreBackup } from '../../db/backup/restoreBackup';
@@ -71,7 +70,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
         createdAt={backup.createdAt}
         plan={plan}
         overwrittenIds={overwrittenIds}
-        onToggleOverwrite={(gameId) => setOverwrittenIds(xor(overwrittenIds, [gameId]))}
+        onChange={setOverwrittenIds}
       />
     </Screen>
   );

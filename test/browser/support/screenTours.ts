@@ -33,7 +33,7 @@ const chooseOwnBackup: Step = async (app) => {
     'Restore a backup',
   );
   await app.chooseFile('Choose a backup file', 'backup.zip', backup);
-  await app.expectText('1 game differs');
+  await app.expectText('1 difference');
 };
 
 const chooseSheet: Step = async (app) => {

@@ -13,6 +13,7 @@ import type { Services } from './services';
 import { FONTS } from './ui/fonts';
 import { LoadingState } from './ui/LoadingState';
 import { OverlayProvider } from './ui/overlay/OverlayProvider';
+import { RepeatTapBlocker } from './ui/overlay/RepeatTapBlocker';
 import { ColorsContext, getColors } from './ui/theme';
 
 export function App({ services }: { services: Services }) {
@@ -28,15 +29,17 @@ export function App({ services }: { services: Services }) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar style="light" />
-            <StoreProvider>
-              <NavigationContainer theme={navigationTheme}>
-                <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <OverlayProvider>
-                    {areFontsLoaded || fontError ? <Navigator /> : <LoadingState />}
-                  </OverlayProvider>
-                </ErrorBoundary>
-              </NavigationContainer>
-            </StoreProvider>
+            <RepeatTapBlocker>
+              <StoreProvider>
+                <NavigationContainer theme={navigationTheme}>
+                  <ErrorBoundary FallbackComponent={CrashScreen}>
+                    <OverlayProvider>
+                      {areFontsLoaded || fontError ? <Navigator /> : <LoadingState />}
+                    </OverlayProvider>
+                  </ErrorBoundary>
+                </NavigationContainer>
+              </StoreProvider>
+            </RepeatTapBlocker>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </ColorsContext>

@@ -12,7 +12,7 @@ import { predictResults } from './predictResults';
 async function printGames(): Promise<void> {
   const { filePath, flags } = parseCommandLine();
   // npm runs scripts in the project root, and records the caller's directory in INIT_CWD.
-  const absolutePath = path.resolve(String(process.env.INIT_CWD ?? ''), filePath);
+  const absolutePath = path.resolve(process.env.INIT_CWD ?? '', filePath);
   assertWithinLimit((await stat(absolutePath)).size, SHEET_SIZE_LIMIT);
   const worksheets = await decodeSheetFile(await readFile(absolutePath));
   const sheetNames = worksheets.map(({ name }) => name).join(', ');

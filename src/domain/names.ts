@@ -58,6 +58,20 @@ export function parseName(input: string, others: Iterable<Named>): string {
   return normalizeName(input);
 }
 
+/** Appends a number to `name` if its key is in `takenKeys`. */
+export function findFreeName(name: string, takenKeys: ReadonlySet<string>): string {
+  let candidate = name;
+  for (let number = 2; takenKeys.has(getNameKey(candidate)); number += 1) {
+    const suffix = ` (${number})`;
+    candidate =
+      Array.from(name)
+        .slice(0, MAX_NAME_LENGTH - suffix.length)
+        .join('')
+        .trim() + suffix;
+  }
+  return candidate;
+}
+
 export function compareNames(first: Named, second: Named): number {
   return collator.compare(first.name, second.name);
 }

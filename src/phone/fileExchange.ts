@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { createYielder } from '../domain/scheduling';
 import type { FileExchange } from '../services';
 
+const incomingDirectory = new Directory(Paths.cache, 'DocumentPicker');
 const outgoingDirectory = new Directory(Paths.cache, 'outgoing');
 
 async function writeChunks(file: File, chunks: readonly Uint8Array[]): Promise<void> {
@@ -21,6 +22,8 @@ async function writeChunks(file: File, chunks: readonly Uint8Array[]): Promise<v
 
 export const fileExchange: FileExchange = {
   async pickFile() {
+    // The picker copies each file into the cache, and never deletes a copy.
+    if (incomingDirectory.exists) incomingDirectory.delete();
     // Providers label CSV and backup files inconsistently, so no MIME type is filtered out.
     const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
     if (!asset) return null;

@@ -43,7 +43,13 @@ export const phoneServices: Services = {
     },
   },
   viewCapture: {
+    // On iOS the default renderer returns a blank image for a view as large as a bracket.
     capturePng: async (view) =>
-      fromBase64(await captureRef({ current: view }, { format: 'png', result: 'base64' })),
+      fromBase64(
+        await captureRef(
+          { current: view },
+          { format: 'png', result: 'base64', useRenderInContext: true },
+        ),
+      ),
   },
 };

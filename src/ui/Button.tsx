@@ -1,6 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { useBlockRepeatTap } from './overlay/RepeatTapBlocker';
 import { Text } from './Text';
 import { layout, RADIUS, SPACE, TARGET_SIZE, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
@@ -32,16 +31,13 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
-  const blockRepeatTap = useBlockRepeatTap();
   const { fill, border, content } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibleName ?? label}
       disabled={disabled}
-      onPress={(event) => {
-        blockRepeatTap(event.nativeEvent);
-        onPress();
-      }}
+      blocksRepeatTap
+      onPress={onPress}
       style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       {icon && <Icon name={icon} color={content} size={20} />}

@@ -48,13 +48,12 @@ export function DataTable({ label, columns, rows }: DataTableProps) {
               role="rowheader"
               variant="captionStrong"
               color={row.headerColor}
-              numberOfLines={2}
               style={styles.rowHeader}
             >
               {row.header}
             </Text>
             {row.cells.map((cell, index) => (
-              <Text key={index} role="cell" variant="strong" style={styles.cell}>
+              <Text key={index} role="cell" variant="button" style={styles.cell}>
                 {cell}
               </Text>
             ))}
@@ -76,6 +75,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
   },
   columnHeader: { fontSize: 13, letterSpacing: 0, textTransform: 'none' },
-  rowHeader: { flex: 1.7 },
+  rowHeader: { flex: 1.7, minWidth: 0 },
   cell: { flex: 1, textAlign: 'right' },
 }));

@@ -23,7 +23,7 @@ export function RowFrame({ onPress, accessibleName, children }: RowFrameProps) {
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-label={accessibleName} onPress={onPress} style={styles.row}>
+    <Touchable blocksRepeatTap aria-label={accessibleName} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

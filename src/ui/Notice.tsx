@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { createStyles, RADIUS, SPACE } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   title?: string;
@@ -11,8 +12,9 @@ interface NoticeProps {
 
 export function Notice({ title, message, children }: NoticeProps) {
   const styles = useStyles();
+  useAnnouncement(title ?? message);
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View style={styles.notice}>
       {title !== undefined && <Text variant="strong">{title}</Text>}
       <Text variant="caption">{message}</Text>
       {children}

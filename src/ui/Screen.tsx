@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { MaxFontScaleContext, Text } from './Text';
-import { createStyles, layout, SPACE } from './theme';
+import { createStyles, HEADER_HEIGHT, layout, SPACE } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -24,7 +24,7 @@ export function Screen({ title, isTab = false, headerActions, footer, children }
     <View style={[styles.screen, !isTab && { paddingBottom: insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <View style={[styles.header, { paddingTop: insets.top }]}>
-          <View style={[layout.contentWidth, styles.headerRow, isTab && styles.tabHeaderRow]}>
+          <View style={[styles.headerRow, isTab && styles.tabHeaderRow]}>
             {!isTab && <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
             <Text
               role="heading"
@@ -39,9 +39,9 @@ export function Screen({ title, isTab = false, headerActions, footer, children }
             {headerActions}
           </View>
         </View>
-        <View style={[layout.contentWidth, layout.fill]}>{children}</View>
+        <View style={layout.fill}>{children}</View>
         {footer && (
-          <View style={[layout.contentWidth, styles.footer]}>
+          <View style={styles.footer}>
             <MaxFontScaleContext value={1.3}>{footer}</MaxFontScaleContext>
           </View>
         )}
@@ -63,7 +63,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { backgroundColor: colors.board },
   headerRow: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,

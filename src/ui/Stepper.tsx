@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStyles, layout } from './theme';
@@ -14,6 +14,12 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, onChange }: StepperProps) {
   const styles = useStyles();
   const subject = label.toLowerCase();
+
+  function changeValue(newValue: number) {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
+
   return (
     <View style={layout.row}>
       <Text variant="strong" style={layout.fill}>
@@ -24,12 +30,12 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         label={`Decrease ${subject}`}
         color="text"
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
         style={styles.button}
       />
       <Text
         role="status"
-        aria-live="polite"
+
         aria-label={`${label} ${value}`}
         variant="figure"
         style={styles.value}
@@ -41,7 +47,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         label={`Increase ${subject}`}
         color="text"
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
         style={styles.button}
       />
     </View>

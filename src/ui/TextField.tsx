@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './Text';
 import { createStyles, RADIUS, SPACE, TARGET_SIZE, TEXT_VARIANTS, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -10,9 +11,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
+    <Text role="alert" variant="captionStrong" color="danger">
       {message}
     </Text>
   );

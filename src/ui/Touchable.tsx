@@ -2,24 +2,34 @@ import { createContext, use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useRepeatTapControls } from './overlay/RepeatTapBlocker';
 
 /** Lets an enclosing gesture detector veto the press of a touch that it has already handled. */
 export const PressVetoContext = createContext<() => boolean>(() => false);
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   children?: ReactNode;
-  onPress: (event: GestureResponderEvent) => void;
+  onPress: () => void;
+  /** For a control whose press may replace it with another. */
+  blocksRepeatTap?: boolean;
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ onPress, isSelected, disabled, style, ...props }: TouchableProps) {
+export function Touchable({
+  onPress,
+  blocksRepeatTap,
+  isSelected,
+  disabled,
+  style,
+  ...props
+}: TouchableProps) {
   const isPressVetoed = use(PressVetoContext);
+  const { recordTap, blockRepeatTap } = useRepeatTapControls();
   return (
     <Pressable
       role="button"
@@ -28,7 +38,10 @@ export function Touchable({ onPress, isSelected, disabled, style, ...props }: To
       aria-pressed={isSelected}
       disabled={disabled}
       onPress={(event) => {
-        if (!isPressVetoed()) onPress(event);
+        if (isPressVetoed()) return;
+        recordTap(event.nativeEvent);
+        if (blocksRepeatTap) blockRepeatTap();
+        onPress();
       }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

@@ -74,6 +74,7 @@ export type Tone = keyof typeof TONES;
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = 4;
+export const HEADER_HEIGHT = 56;
 export const TARGET_SIZE = 48;
 export const LARGE_TARGET_SIZE = 64;
 
@@ -100,8 +101,8 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   columns: { flexDirection: 'row', gap: SPACE.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
@@ -109,7 +110,7 @@ export const layout = StyleSheet.create({
   padded: { padding: SPACE.lg, gap: SPACE.md },
   toolbar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, gap: SPACE.sm },
   centerText: { textAlign: 'center' },
-  /** Limits line length on a tablet. */
+  /** Keeps controls within reach on a tablet. */
   contentWidth: { width: '100%', maxWidth: 640, alignSelf: 'center' },
 });
 

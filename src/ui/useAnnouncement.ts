@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Reads `message` out to a screen reader whenever it changes. */
-export function useAnnouncement(message: string): void {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }

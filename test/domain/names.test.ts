@@ -1,3 +1,4 @@
+import { abbreviateNames } from '../../src/domain/game/describe';
 import {
   createSimilarNameFinder,
   getInitials,
@@ -44,4 +45,22 @@ test.each([
     ['Mark', 'Zoë', 'Cy', 'Player 1'].map((name) => ({ name })),
   );
   expect(findSimilar(input).map(({ name }) => name)).toEqual(expected);
+});
+
+test('abbreviated names stay distinct', () => {
+  const names = [
+    'Sam Featherstone',
+    'Sam Fitzgerald',
+    'Christopher B',
+    'Christopher M',
+    'Priya Ramanathan',
+  ];
+  const abbreviated = abbreviateNames(new Map(names.map((name) => [name, { name }])));
+  expect([...abbreviated.values()].map(({ name }) => name)).toEqual([
+    'Sam Feathe…',
+    'Sam Fitzge…',
+    'Chris…er B',
+    'Chris…er M',
+    'Priya R',
+  ]);
 });

@@ -5,6 +5,7 @@ import {
   findPendingWinner,
   findWinningTeam,
   isAwaitingConfirmation,
+  isPossibleFinalScore,
   listTeamsAtGamePoint,
 } from '../../src/domain/game/winning';
 import { continueGame, raceTo, playFinishedGame, playGame } from '../support/gameScript';
@@ -64,6 +65,15 @@ describe('winning', () => {
     [7, 7, false, null],
   ])('at %i–%i to 7 with winByTwo %s, the winner is %s', (A, B, winByTwo, expected) => {
     expect(findWinningTeam({ A, B }, { scoreLimit: 7, winByTwo })).toBe(expected);
+  });
+
+  test.each([
+    [7, 5, true],
+    [9, 7, true],
+    [7, 6, false],
+    [77, 5, false],
+  ])('%i–%i as a final score to 7 is possible: %s', (A, B, expected) => {
+    expect(isPossibleFinalScore({ A, B }, playGame('').game.rules)).toBe(expected);
   });
 
   test('endedAt is the time of the winning throw', () => {

@@ -1,5 +1,6 @@
 import type { RatingLookup } from '../../src/domain/rating/RatingModel';
 import {
+  changePlayers,
   createTournamentDraft,
   findUnpairedPlayerId,
   moveEntrantUp,
@@ -63,6 +64,15 @@ test('a seed can be moved up', () => {
   expect(
     moveEntrantUp(buildDraft(['Ava', 'Ben', 'Cy'], { teamSize: 1 }), 2).entrants.flat(),
   ).toEqual(['Ava', 'Cy', 'Ben']);
+});
+
+test('a latecomer joins behind seeds that were ordered by hand', () => {
+  const reordered = moveEntrantUp(buildDraft(['Ben', 'Cy'], { teamSize: 1 }), 1);
+  expect(changePlayers(reordered, ['Ben', 'Cy', 'Ava'], context).entrants.flat()).toEqual([
+    'Cy',
+    'Ben',
+    'Ava',
+  ]);
 });
 
 test('the last pick of an odd number is unpaired', () => {

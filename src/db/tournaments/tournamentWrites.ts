@@ -4,7 +4,7 @@ import { createResultGame } from '../../domain/game/result';
 import { assertValidRules } from '../../domain/game/rules';
 import { mapTeams, type Team } from '../../domain/game/teams';
 import type { Game, GameSetup, Score } from '../../domain/game/types';
-import { parseName } from '../../domain/names';
+import { findFreeName, getNameKey, parseName } from '../../domain/names';
 import { getBracket } from '../../domain/tournament/bracket';
 import { findFreeTableId, getEntrant } from '../../domain/tournament/participation';
 import type { Tournament } from '../../domain/tournament/types';
@@ -29,10 +29,12 @@ export function createTournament(store: Store, setup: TournamentSetup): Promise<
     if (tournamentError) throw new UserFacingError(tournamentError);
     assertValidRules(setup.rules);
     await assertPlayersActive(store, setup.entrants.flat());
+    const { tournaments } = await store.leagueCache.loadLeague();
+    const takenKeys = new Set([...tournaments.values()].map(({ name }) => getNameKey(name)));
     const tournament = {
       ...setup,
       id: store.ids.createId(),
-      name: parseName(setup.name, []),
+      name: findFreeName(parseName(setup.name, []), takenKeys),
       createdAt: store.clock.getTime(),
       links: [],
     };

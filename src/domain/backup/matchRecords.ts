@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import { remapPlayers } from '../game/remapPlayers';
 import type { GameWithActions } from '../game/types';
 import type { League, Player, SheetImport, Table } from '../league';
-import { getNameKey, MAX_NAME_LENGTH } from '../names';
+import { findFreeName, getNameKey } from '../names';
 import type { Tournament } from '../tournament/types';
 import type { BackupLeague } from './format';
 
@@ -11,19 +11,6 @@ interface NamedRecord {
   readonly name: string;
   /** A deleted record holds no claim to its name. */
   readonly deleted?: boolean;
-}
-
-function findFreeName(name: string, takenKeys: ReadonlySet<string>): string {
-  let candidate = name;
-  for (let number = 2; takenKeys.has(getNameKey(candidate)); number += 1) {
-    const suffix = ` (${number})`;
-    candidate =
-      Array.from(name)
-        .slice(0, MAX_NAME_LENGTH - suffix.length)
-        .join('')
-        .trim() + suffix;
-  }
-  return candidate;
 }
 
 /** Matches by id, then by name. No two incoming records ever match the same local one. */

@@ -1,4 +1,4 @@
-import type { Rules } from './rules';
+import { getThrowPoints, listEnabledKinds, type Rules } from './rules';
 import { getOpposingTeam, TEAMS, type Team } from './teams';
 import type { Game, Score } from './types';
 
@@ -12,6 +12,19 @@ export function findWinningTeam(score: Score, { scoreLimit, winByTwo }: WinCondi
   const leader = score.A > score.B ? 'A' : 'B';
   const lead = score[leader] - score[getOpposingTeam(leader)];
   return score[leader] >= scoreLimit && lead >= (winByTwo ? 2 : 1) ? leader : null;
+}
+
+/** Whether a game under `rules` could end on `score`, rather than earlier or later. */
+export function isPossibleFinalScore(score: Score, rules: Rules): boolean {
+  const winner = findWinningTeam(score, rules);
+  if (!winner) return false;
+  const scoresBeforeLastThrow = listEnabledKinds(rules).map((kind) => ({
+    ...score,
+    [winner]: score[winner] - getThrowPoints(rules, kind),
+  }));
+  return (
+    rules.redemption || scoresBeforeLastThrow.some((previous) => !findWinningTeam(previous, rules))
+  );
 }
 
 /** The team whose win the scorekeeper can confirm. */

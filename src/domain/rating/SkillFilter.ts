@@ -12,6 +12,11 @@ const RELATIVE_DRIFT = 0.03;
 const FORM_VARIANCE = 0.3 ** 2;
 const NEWTON_STEP_COUNT = 5;
 
+/** The covariance matrix is symmetric, so only its lower triangle is stored, row by row. */
+function getTriangleIndex(row: number, column: number): number {
+  return row < column ? (column * (column + 1)) / 2 + row : (row * (row + 1)) / 2 + column;
+}
+
 /** Team A's advantage is the mean skill of its players minus that of Team B's. */
 function listCoefficients({ A, B }: Lineup): { playerId: string; coefficient: number }[] {
   return [
@@ -47,7 +52,7 @@ export class SkillFilter {
   /** Log probability that the filter gave to all scores so far, before seeing each. */
   logEvidence = 0;
   private means = new Float64Array(SLOT_COUNT);
-  private covariances = new Float64Array(SLOT_COUNT ** 2);
+  private covariances = new Float64Array(getTriangleIndex(SLOT_COUNT, 0));
   /** Iterates from the least to the most recently used. */
   private slots = new Map<string, number>();
   private evictedSkills = new Map<string, Gaussian>();
@@ -108,14 +113,15 @@ export class SkillFilter {
     for (const { slot, coefficient } of terms) {
       for (let other = 0; other < slotCount; other += 1) {
         influences[other] =
-          (influences[other] ?? 0) + coefficient * (covariances[slot * SLOT_COUNT + other] ?? 0);
+          (influences[other] ?? 0) +
+          coefficient * (covariances[getTriangleIndex(slot, other)] ?? 0);
       }
     }
-    for (let row = 0; row < slotCount; row += 1) {
+    for (let row = 0, index = 0; row < slotCount; row += 1) {
       const influence = influences[row] ?? 0;
       const rowGain = covarianceGain * influence;
       means[row] = (means[row] ?? 0) + meanGain * influence;
-      for (let column = 0, index = row * SLOT_COUNT; column < slotCount; column += 1, index += 1) {
+      for (let column = 0; column <= row; column += 1, index += 1) {
         covariances[index] = (covariances[index] ?? 0) - rowGain * (influences[column] ?? 0);
       }
     }
@@ -124,7 +130,7 @@ export class SkillFilter {
   private getCovariance(row: number | undefined, column: number | undefined): number {
     return row === undefined || column === undefined
       ? 0
-      : (this.covariances[row * SLOT_COUNT + column] ?? 0);
+      : (this.covariances[getTriangleIndex(row, column)] ?? 0);
   }
 
   /** Gives the player the most recently used slot, and applies one game's drift. */
@@ -134,7 +140,7 @@ export class SkillFilter {
     this.slots.delete(playerId);
     this.slots.set(playerId, slot);
     this.means[slot] = skill.mean;
-    this.covariances[slot * SLOT_COUNT + slot] =
+    this.covariances[getTriangleIndex(slot, slot)] =
       skill.variance + (RELATIVE_DRIFT * this.spread) ** 2;
     return slot;
   }
@@ -148,8 +154,7 @@ export class SkillFilter {
     this.evictedSkills.set(evictedId, this.getSkill(evictedId));
     this.slots.delete(evictedId);
     for (let other = 0; other < SLOT_COUNT; other += 1) {
-      this.covariances[slot * SLOT_COUNT + other] = 0;
-      this.covariances[other * SLOT_COUNT + slot] = 0;
+      this.covariances[getTriangleIndex(slot, other)] = 0;
     }
     return slot;
   }

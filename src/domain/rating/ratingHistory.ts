@@ -93,9 +93,10 @@ export function findRatedGame(history: RatingHistory, gameId: string): RatedGame
   return listRatedGames(history).findLast(({ game }) => game.id === gameId);
 }
 
-/** The player's rating after each of their finished games. */
+/** The player's rating after each of their finished games. The last entry is the current rating. */
 export function listPlayerRatings(history: RatingHistory, playerId: string): Rating[] {
-  return listRatedGames(history).flatMap(
+  const ratings = listRatedGames(history).flatMap(
     ({ changes }) => changes.find((change) => change.playerId === playerId)?.after ?? [],
   );
+  return ratings.length > 0 ? [...ratings.slice(0, -1), history.model.getRating(playerId)] : [];
 }

@@ -18,8 +18,8 @@ export interface TournamentDraft {
   readonly sort: PlayerSort;
   /** In seed order. */
   readonly entrants: Entrants;
-  /** The user changed the order that `sort` gave. */
-  readonly isReordered: boolean;
+  /** What the user has changed by hand. An adjusted order implies that the pairs are kept too. */
+  readonly adjustment: 'none' | 'pairs' | 'order';
 }
 
 export function createTournamentDraft(sort: PlayerSort): TournamentDraft {
@@ -29,7 +29,7 @@ export function createTournamentDraft(sort: PlayerSort): TournamentDraft {
     pairing: 'balanced',
     sort,
     entrants: [],
-    isReordered: false,
+    adjustment: 'none',
   };
 }
 
@@ -75,11 +75,34 @@ export function seedEntrants(
     ['provisionalCount', 'meanValue', 'bestRank'],
     ['asc', 'desc', 'asc'],
   );
-  return { ...draft, entrants: seeded.map(({ playerIds }) => playerIds), isReordered: false };
+  return {
+    ...draft,
+    entrants: seeded.map(({ playerIds }) => playerIds),
+    adjustment: draft.adjustment === 'order' ? 'pairs' : draft.adjustment,
+  };
 }
 
 export function rebuildEntrants(draft: TournamentDraft, context: SeedingContext): TournamentDraft {
-  return seedEntrants({ ...draft, entrants: formEntrants(draft, context.model) }, context);
+  return seedEntrants(
+    { ...draft, entrants: formEntrants(draft, context.model), adjustment: 'none' },
+    context,
+  );
+}
+
+/** Keeps whatever the user has adjusted by hand, and pairs only the players who are left over. */
+export function changePlayers(
+  draft: TournamentDraft,
+  playerIds: readonly string[],
+  context: SeedingContext,
+): TournamentDraft {
+  if (draft.adjustment === 'none') return rebuildEntrants({ ...draft, playerIds }, context);
+  const kept = draft.entrants.filter((entrant) => entrant.every((id) => playerIds.includes(id)));
+  const added = formEntrants(
+    { ...draft, playerIds: difference(playerIds, kept.flat()) },
+    context.model,
+  );
+  const changed = { ...draft, playerIds, entrants: [...kept, ...added] };
+  return draft.adjustment === 'order' ? changed : seedEntrants(changed, context);
 }
 
 export function findUnpairedPlayerId({ playerIds, entrants }: TournamentDraft): string | undefined {
@@ -104,13 +127,13 @@ export function swapPlayers(
     playerIds: swapIds(draft.playerIds),
     entrants: draft.entrants.map(swapIds),
   };
-  return draft.isReordered || draft.teamSize === 1
-    ? { ...swapped, isReordered: true }
-    : seedEntrants(swapped, context);
+  return draft.adjustment === 'order' || draft.teamSize === 1
+    ? { ...swapped, adjustment: 'order' }
+    : seedEntrants({ ...swapped, adjustment: 'pairs' }, context);
 }
 
 export function moveEntrantUp(draft: TournamentDraft, index: number): TournamentDraft {
   const entrants = [...draft.entrants];
   entrants.splice(index - 1, 0, ...entrants.splice(index, 1));
-  return { ...draft, entrants, isReordered: true };
+  return { ...draft, entrants, adjustment: 'order' };
 }

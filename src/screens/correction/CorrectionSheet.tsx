@@ -38,7 +38,11 @@ export function CorrectionSheet({ view, action, onClose }: CorrectionSheetProps)
   function submitCorrection(correction: Correction) {
     runTask(async () => {
       if (!(await correctLog(store, view.game.id, correction, confirmWarnings))) return;
-      showToast({ text: 'Correction saved' });
+      const text =
+        correction.operation === 'remove'
+          ? `Removed: ${describeThrow(view.players, action)}`
+          : `Saved: ${describeThrow(view.players, correction.thrown)}`;
+      showToast({ text });
       onClose();
     });
   }

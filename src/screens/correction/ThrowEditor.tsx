@@ -38,11 +38,11 @@ export function ThrowEditor({ view, original, onSubmit }: ThrowEditorProps) {
 
   return (
     <>
-      <Section title="Who threw?">
+      <Section title={current ? 'Change the thrower' : 'Who threw?'}>
         <ThrowerChips view={view} throwerId={throwerId} onChange={changeThrower} />
       </Section>
       {throwerId !== null && (
-        <Section title="What happened?">
+        <Section title={current ? 'Or change what happened' : 'What happened?'}>
           <View style={layout.wrap}>
             {listOutcomes(game, getPlayerTeam(game, throwerId)).map((outcome) => (
               <Chip

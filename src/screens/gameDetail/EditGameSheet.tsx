@@ -5,7 +5,9 @@ import { getPlayerName, joinPlayerNames } from '../../domain/game/describe';
 import { listPlayerIds, mapTeams } from '../../domain/game/teams';
 import type { Game } from '../../domain/game/types';
 import type { League } from '../../domain/league';
+import { findGameTournament } from '../../domain/tournament/participation';
 import { ActionRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { Section } from '../../ui/Section';
 import { ScoreSheet } from '../result/ScoreSheet';
@@ -38,6 +40,9 @@ function ReplacePlayerSheet({
   return (
     <Sheet title={`Replace ${getPlayerName(league.players, playerId)}`} onClose={onClose}>
       <Section note="The player you pick takes over every throw and catch in this game.">
+        {findGameTournament(league, game.id) && (
+          <Notice message="They count as a substitute: the bracket keeps the team as it was entered." />
+        )}
         <PlayerPicker
           league={league}
           excludedIds={listPlayerIds(game.lineup)}

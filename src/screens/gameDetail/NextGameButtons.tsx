@@ -31,27 +31,23 @@ export function NextGameButtons({ view: { game, tables }, tournament }: NextGame
   if (game.status === 'InProgress') {
     return <Button label="Resume game" variant="primary" onPress={() => openLive(game.id)} />;
   }
+  if (tournament) {
+    const openTournament = () => navigation.popTo('Tournament', { tournamentId: tournament.id });
+    return (
+      <Button label="Back to tournament" icon="trophy" variant="primary" onPress={openTournament} />
+    );
+  }
   return (
-    <>
-      <View style={layout.columns}>
-        {game.winner && (
-          <Button label="Winners stay" onPress={openSetupWithWinners} style={layout.fill} />
-        )}
-        <Button
-          label="Rematch"
-          variant={tournament ? 'secondary' : 'primary'}
-          onPress={() => runTask(startRematch, { title: 'No rematch' })}
-          style={layout.fill}
-        />
-      </View>
-      {tournament && (
-        <Button
-          label="Back to tournament"
-          icon="trophy"
-          variant="primary"
-          onPress={() => navigation.popTo('Tournament', { tournamentId: tournament.id })}
-        />
+    <View style={layout.columns}>
+      {game.winner && (
+        <Button label="Winners stay" onPress={openSetupWithWinners} style={layout.fill} />
       )}
-    </>
+      <Button
+        label="Rematch"
+        variant="primary"
+        onPress={() => runTask(startRematch, { title: 'No rematch' })}
+        style={layout.fill}
+      />
+    </View>
   );
 }

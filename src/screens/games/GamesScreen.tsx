@@ -11,7 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { layout } from '../../ui/theme';
 import { useStackNavigation } from '../routes';
-import { useQuery } from '../shared/useQuery';
+import { useQuery, useRatings } from '../shared/useQuery';
 import { GameList } from './GameList';
 
 function FilteredGames({ page }: { page: GamePage }) {
@@ -44,6 +44,8 @@ function FilteredGames({ page }: { page: GamePage }) {
 export function GamesScreen() {
   const navigation = useStackNavigation();
   const page = useQuery(observeGameList);
+  // Computed in the background now, so that the screens that need them open at once.
+  useRatings();
   return (
     <Screen
       title="Games"

@@ -32,7 +32,11 @@ function SharedRecords({ league, first, second }: ComparisonProps) {
       />
       <ListRow
         title="Together"
-        subtitle={`Won ${together.wins} of ${formatCount(together.games, 'game')}`}
+        subtitle={
+          together.games === 0
+            ? 'Never teamed up'
+            : `Won ${together.wins} of ${formatCount(together.games, 'game')}`
+        }
         trailing={<NumberPlate value={formatWinRecord(together)} />}
       />
     </RowSection>

@@ -87,7 +87,7 @@ export function LiveGame({ view, preferences }: { view: GameView; preferences: P
           onClose={() => setCorrectedAction(undefined)}
         />
       )}
-      {isAwaitingConfirmation(game) && <WinSheet view={view} />}
+      {isAwaitingConfirmation(game) && <WinSheet view={view} onUndo={controls.submitUndo} />}
     </GestureSurface>
   );
 }

@@ -3,11 +3,13 @@ import { abandonGame } from '../../db/games/revisionWrites';
 import type { Preferences } from '../../db/preferences';
 import { getRulesLockReason } from '../../domain/game/lifecycle';
 import type { Game } from '../../domain/game/types';
+import { findGameTournament } from '../../domain/tournament/participation';
 import { ActionRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { layout } from '../../ui/theme';
 import { useStackNavigation } from '../routes';
 import { useStore } from '../shared/appContext';
+import { useLeague } from '../shared/useQuery';
 import { useConfirmWarnings, useRunTask } from '../shared/useTask';
 import { SpokenScoreSwitch } from './SpokenScoreSwitch';
 
@@ -21,6 +23,8 @@ interface LiveMenuProps {
 export function LiveMenu({ game, preferences, onEditRules, onClose }: LiveMenuProps) {
   const store = useStore();
   const navigation = useStackNavigation();
+  const league = useLeague();
+  const tournament = league && findGameTournament(league, game.id);
   const runTask = useRunTask();
   const confirmAbandon = useConfirmWarnings({
     title: 'Abandon this game?',
@@ -38,7 +42,11 @@ export function LiveMenu({ game, preferences, onEditRules, onClose }: LiveMenuPr
         icon="edit"
         title="Edit rules"
         subtitle="Score limit, win by two and house rules"
-        disabledReason={getRulesLockReason(game)}
+        disabledReason={
+          tournament
+            ? `Every match of ${tournament.name} has the same rules`
+            : getRulesLockReason(game)
+        }
         onPress={onEditRules}
       />
       <ActionRow

@@ -44,7 +44,7 @@ export function PlayerChip({
           {getInitials(name)}
         </Text>
       </View>
-      <Text variant="captionStrong" color="onBoard" numberOfLines={1} style={styles.name}>
+      <Text variant="button" color="onBoard" numberOfLines={1} style={styles.name}>
         {shortName}
       </Text>
       {isCatchTarget && (
@@ -69,6 +69,7 @@ const useStyles = createStyles((colors) => ({
   },
   name: {
     maxWidth: '100%',
+    fontSize: 16,
     marginTop: -SPACE.xs,
     paddingHorizontal: 6,
     paddingVertical: 1,

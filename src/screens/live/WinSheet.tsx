@@ -1,6 +1,5 @@
 import type { GameView } from '../../db/games/gameQueries';
 import { keepPlaying } from '../../db/games/gameWrites';
-import { undoThrow } from '../../db/games/throwWrites';
 import { requireValue } from '../../domain/errors';
 import { describeWin } from '../../domain/game/describe';
 import { findPendingWinner } from '../../domain/game/winning';
@@ -12,7 +11,13 @@ import { useStore } from '../shared/appContext';
 import { useRunTask } from '../shared/useTask';
 import { useConfirmWin } from './useConfirmWin';
 
-export function WinSheet({ view: { game, players } }: { view: GameView }) {
+export function WinSheet({
+  view: { game, players },
+  onUndo,
+}: {
+  view: GameView;
+  onUndo: () => void;
+}) {
   const store = useStore();
   const runTask = useRunTask();
   const confirmWin = useConfirmWin(game.id);
@@ -23,11 +28,7 @@ export function WinSheet({ view: { game, players } }: { view: GameView }) {
       {game.rules.redemption && (
         <Button label="Keep playing" onPress={() => runTask(() => keepPlaying(store, game.id))} />
       )}
-      <Button
-        label="Undo last action"
-        icon="undo"
-        onPress={() => runTask(() => undoThrow(store, game.id))}
-      />
+      <Button label="Undo last action" icon="undo" onPress={onUndo} />
     </>
   );
   return (

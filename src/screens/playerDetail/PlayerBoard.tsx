@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { restorePlayer } from '../../db/players/playerWrites';
+import type { Game } from '../../domain/game/types';
 import type { Player } from '../../domain/league';
+import type { RatingLookup } from '../../domain/rating/RatingModel';
+import { getSortMetric, getStanding, MIN_RANKED_GAMES } from '../../domain/stats/standings';
 import { Badge } from '../../ui/Badge';
 import { Board } from '../../ui/Board';
 import { Button } from '../../ui/Button';
@@ -13,20 +16,32 @@ import { Touchable } from '../../ui/Touchable';
 import { useStore } from '../shared/appContext';
 import { useRunTask } from '../shared/useTask';
 
-export interface Headline {
-  label: string;
-  value: string;
-  explanation: string;
-  isProvisional: boolean;
+interface PlayerBoardProps {
+  player: Player;
+  games: readonly Game[];
+  model: RatingLookup;
 }
 
-export function PlayerBoard({
-  player,
-  headlines,
-}: {
-  player: Player;
-  headlines: readonly Headline[];
-}) {
+function buildHeadline(
+  { player, games, model }: PlayerBoardProps,
+  sort: 'rankScore' | 'skillRating',
+) {
+  const { label, explanation, formatValue, getSampleSize } = getSortMetric(sort);
+  const { stats, rating, value, isProvisional } = getStanding(player, games, model, sort);
+  const sampleName =
+    sort === 'rankScore' ? 'finished games with every throw recorded' : 'finished games';
+  const provisionalNote = `Provisional until ${MIN_RANKED_GAMES} ${sampleName}: ${getSampleSize(stats, rating)} so far.`;
+  return {
+    label: sort === 'skillRating' ? `${label} ±${Math.round(rating.uncertainty)}` : label,
+    value: formatValue(value),
+    explanation: isProvisional ? `${explanation} ${provisionalNote}` : explanation,
+    isProvisional,
+  };
+}
+
+export function PlayerBoard(props: PlayerBoardProps) {
+  const { player } = props;
+  const headlines = [buildHeadline(props, 'rankScore'), buildHeadline(props, 'skillRating')];
   const store = useStore();
   const runTask = useRunTask();
   const [explainedLabel, setExplainedLabel] = useState<string>();

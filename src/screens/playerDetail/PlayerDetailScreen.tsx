@@ -1,10 +1,6 @@
-import { formatInteger } from '../../domain/format';
 import { listPlayerGames } from '../../domain/league';
-import { RATING_EXPLANATION } from '../../domain/rating/RatingModel';
 import { listBestTables, listBestTeammates, MIN_SHARED_GAMES } from '../../domain/stats/breakdowns';
-import { formatFigure, RANK_SCORE_FIGURE } from '../../domain/stats/figures';
 import { getPlayerStats } from '../../domain/stats/playerStats';
-import { MIN_RANKED_GAMES } from '../../domain/stats/standings';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 import { DeletedScreen, LoadingScreen } from '../shared/FallbackScreens';
@@ -27,22 +23,10 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
 
   const stats = getPlayerStats(league.games, player.id);
   const games = listPlayerGames(league.games, player.id);
-  const rating = ratings.model.getRating(player.id);
-  const skillRating = {
-    label: `Skill rating ±${Math.round(rating.uncertainty)}`,
-    explanation: RATING_EXPLANATION,
-    value: formatInteger(rating.value),
-    isProvisional: rating.gameCount < MIN_RANKED_GAMES,
-  };
-  const rankScore = {
-    ...RANK_SCORE_FIGURE,
-    value: formatFigure(RANK_SCORE_FIGURE, stats),
-    isProvisional: stats.throwGames < MIN_RANKED_GAMES,
-  };
   return (
     <Screen title={TITLE} headerActions={<PlayerHeaderActions league={league} player={player} />}>
       <ScrollBody>
-        <PlayerBoard player={player} headlines={[rankScore, skillRating]} />
+        <PlayerBoard player={player} games={league.games} model={ratings.model} />
         <TotalsGrid stats={stats} />
         <WinRecordRows
           title="Best teammates"

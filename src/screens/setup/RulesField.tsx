@@ -15,6 +15,7 @@ interface RulesFieldProps {
   value: Rules;
   onChange: (rules: Rules) => void;
   minScoreLimit?: number;
+  isRecordingLocked?: boolean;
 }
 
 function HouseKindField({ kind, value: rules, onChange }: RulesFieldProps & { kind: ThrowKind }) {
@@ -47,6 +48,7 @@ export function RulesField({
   value: rules,
   onChange,
   minScoreLimit = SCORE_LIMIT_RANGE.min,
+  isRecordingLocked,
 }: RulesFieldProps) {
   const updateRules = (fields: Partial<Rules>) => onChange({ ...rules, ...fields });
   const setScoreLimit = (scoreLimit: number) => updateRules({ scoreLimit });
@@ -92,12 +94,14 @@ export function RulesField({
           value={rules.throwOrder === 'alternating'}
           onChange={(isOn) => updateRules({ throwOrder: isOn ? 'alternating' : 'teamByTeam' })}
         />
-        <SwitchRow
-          label="Points only"
-          description="Log just who scored. Counts for wins and points, not for throw stats."
-          value={rules.recording === 'pointsOnly'}
-          onChange={(isOn) => updateRules({ recording: isOn ? 'pointsOnly' : 'everyThrow' })}
-        />
+        {!isRecordingLocked && (
+          <SwitchRow
+            label="Points only"
+            description="Log just who scored. Counts for wins and points, not for throw stats."
+            value={rules.recording === 'pointsOnly'}
+            onChange={(isOn) => updateRules({ recording: isOn ? 'pointsOnly' : 'everyThrow' })}
+          />
+        )}
       </Disclosure>
     </View>
   );

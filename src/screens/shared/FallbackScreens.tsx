@@ -43,7 +43,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 export function DatabaseErrorScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const advice =
     error instanceof IncompatibleDatabaseError
-      ? 'They were saved by a newer version of the app. Update the app to open them.'
+      ? 'They were saved by a newer version of the app, or the file is damaged. Update the app and try again.'
       : 'Check that the phone has free space, restart it, and try again.';
   return (
     <EmptyState

@@ -4,6 +4,7 @@ import { requireValue } from '../../domain/errors';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/overlay/Sheet';
+import { Section } from '../../ui/Section';
 import { MaxFontScaleContext, Text } from '../../ui/Text';
 import { createStyles, layout, SPACE } from '../../ui/theme';
 import { useServices } from './appContext';
@@ -55,6 +56,7 @@ export function ShareImageSheet({ subject, isWide, onClose, children }: ShareIma
         />
       }
     >
+      {isWide && <Section note="Scroll sideways to see the rest. The image has all of it." />}
       <ScrollView horizontal={isWide} tabIndex={0} contentContainerStyle={styles.preview}>
         {card}
       </ScrollView>

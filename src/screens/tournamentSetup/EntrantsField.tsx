@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { TEAM_SIZE_LABELS } from '../../domain/stats/gameFilter';
 import { getSortLabel, PLAYER_SORTS } from '../../domain/stats/standings';
 import {
+  changePlayers,
   PAIRING_LABELS,
   rebuildEntrants,
   seedEntrants,
@@ -29,8 +30,10 @@ export function EntrantsField({ context }: { context: SeedingContext }) {
   const draft = useWatch({ control, name: 'draft' });
   const setDraft = (value: TournamentDraft) => setValue('draft', value, { shouldDirty: true });
   // A newcomer is picked after an asynchronous write, when the rendered draft may be outdated.
+  const setPlayerIds = (playerIds: string[]) =>
+    setDraft(changePlayers(getValues('draft'), playerIds, context));
   const rebuildDraft = (fields: Partial<TournamentDraft>) =>
-    setDraft(rebuildEntrants({ ...getValues('draft'), ...fields }, context));
+    setDraft(rebuildEntrants({ ...draft, ...fields }, context));
 
   return (
     <>
@@ -46,8 +49,8 @@ export function EntrantsField({ context }: { context: SeedingContext }) {
           league={context.league}
           pageSize={CHIPS_PER_PAGE}
           getPickedColor={(id) => (draft.playerIds.includes(id) ? 'selected' : undefined)}
-          onPick={(id) => rebuildDraft({ playerIds: union(getValues('draft').playerIds, [id]) })}
-          onRemove={(id) => rebuildDraft({ playerIds: without(draft.playerIds, id) })}
+          onPick={(id) => setPlayerIds(union(getValues('draft').playerIds, [id]))}
+          onRemove={(id) => setPlayerIds(without(draft.playerIds, id))}
         />
       </Section>
       {draft.teamSize === 2 && (
@@ -65,7 +68,7 @@ export function EntrantsField({ context }: { context: SeedingContext }) {
         <ChipGroup
           label="Seed by"
           options={PLAYER_SORTS}
-          value={draft.isReordered ? undefined : draft.sort}
+          value={draft.adjustment === 'order' ? undefined : draft.sort}
           getOptionLabel={getSortLabel}
           onChange={(sort) => setDraft(seedEntrants({ ...draft, sort }, context))}
         />

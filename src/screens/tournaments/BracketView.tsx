@@ -5,9 +5,11 @@ import type { Match } from '../../domain/tournament/bracketTypes';
 import { LOSERS_GROUP } from '../../domain/tournament/roundTitles';
 import { MaxFontScaleContext, Text } from '../../ui/Text';
 import { createStyles, layout } from '../../ui/theme';
-import { MatchCard } from './MatchCard';
+import { CARD_WIDTH, MatchCard } from './MatchCard';
 
 const CONNECTOR_WIDTH = 10;
+
+export const COLUMN_WIDTH = CARD_WIDTH + 2 * CONNECTOR_WIDTH;
 
 interface BracketViewProps {
   view: TournamentView;
@@ -34,7 +36,7 @@ function RoundColumns({
   const rounds = Object.entries(groupBy(matches, (match) => match.roundTitle));
   const hasConnectors = view.tournament.format !== 'roundRobin';
   return (
-    <View style={hasConnectors ? styles.rounds : layout.columns}>
+    <View style={[styles.rounds, !hasConnectors && styles.spaced]}>
       {rounds.map(([title, roundMatches], index) => {
         const previousCount = hasConnectors ? (rounds[index - 1]?.[1].length ?? 0) : 0;
         return (
@@ -80,6 +82,7 @@ export function BracketView(props: BracketViewProps) {
 
 const useStyles = createStyles((colors) => ({
   rounds: { flexDirection: 'row' },
+  spaced: { gap: 2 * CONNECTOR_WIDTH },
   indentedTitle: { paddingLeft: 2 * CONNECTOR_WIDTH },
   cell: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   connector: { width: 2 * CONNECTOR_WIDTH, alignSelf: 'stretch', justifyContent: 'center' },

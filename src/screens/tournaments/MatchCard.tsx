@@ -4,11 +4,12 @@ import { formatScore } from '../../domain/game/describe';
 import { TEAMS, type Team } from '../../domain/game/teams';
 import type { Match } from '../../domain/tournament/bracketTypes';
 import { describePairing, getEntrantName } from '../../domain/tournament/describe';
+import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
 import { createStyles, layout, RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-const CARD_WIDTH = 156;
+export const CARD_WIDTH = 156;
 
 interface MatchCardProps {
   view: TournamentView;
@@ -16,7 +17,8 @@ interface MatchCardProps {
   onSelect?: (match: Match) => void;
 }
 
-function formatSideScore({ game, winner }: Match, team: Team): string {
+function formatSideScore({ status, game, winner }: Match, team: Team): string {
+  if (status === 'bye') return 'Bye';
   if (game) return String(game.score[team]);
   return winner && winner !== team ? 'FF' : '';
 }
@@ -31,11 +33,13 @@ export function MatchCard({ view: { league, tournament }, match, onSelect }: Mat
   const { status, entrantIndexes } = match;
   const cardStyle = [
     styles.card,
-    (status === 'ready' || status === 'playing') && styles.activeCard,
+    status === 'ready' && styles.readyCard,
+    status === 'bye' && styles.byeCard,
   ];
 
   const sides = TEAMS.map((team) => {
     const entrantIndex = entrantIndexes[team];
+    if (match.byes[team]) return null;
     const isWinner = match.winner === team;
     const mutedColor = isWinner ? 'onBoard' : 'textMuted';
     return (
@@ -48,9 +52,7 @@ export function MatchCard({ view: { league, tournament }, match, onSelect }: Mat
           color={entrantIndex === null || match.winner ? mutedColor : 'text'}
           style={layout.fill}
         >
-          {entrantIndex === null && match.byes[team]
-            ? 'Bye'
-            : getEntrantName(league.players, tournament, entrantIndex)}
+          {getEntrantName(league.players, tournament, entrantIndex)}
         </Text>
         <Text variant="captionStrong" color={mutedColor}>
           {formatSideScore(match, team)}
@@ -68,6 +70,7 @@ export function MatchCard({ view: { league, tournament }, match, onSelect }: Mat
       style={cardStyle}
     >
       {sides}
+      {status === 'playing' && <Badge label="Playing now" tone="accent" />}
     </Touchable>
   );
 }
@@ -82,7 +85,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  activeCard: { backgroundColor: colors.accentTint },
+  byeCard: { borderStyle: 'dashed', backgroundColor: colors.background },
+  readyCard: { backgroundColor: colors.accentTint },
   side: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 6 },
   winningSide: { backgroundColor: colors.boardRaised },
 }));

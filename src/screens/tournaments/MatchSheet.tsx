@@ -5,8 +5,10 @@ import {
   forfeitMatch,
   revokeForfeit,
 } from '../../db/tournaments/tournamentWrites';
+import { describeRules, formatScore } from '../../domain/game/describe';
 import { mapTeams, TEAMS } from '../../domain/game/teams';
 import type { Score } from '../../domain/game/types';
+import { isPossibleFinalScore } from '../../domain/game/winning';
 import type { Match } from '../../domain/tournament/bracketTypes';
 import { getEntrantName } from '../../domain/tournament/describe';
 import { ActionRow } from '../../ui/ListRow';
@@ -33,6 +35,10 @@ export function MatchSheet({
   const store = useStore();
   const runTask = useRunTask();
   const confirmRevoke = useConfirmWarnings({ title: 'Undo the forfeit?', confirmLabel: 'Undo it' });
+  const confirmScore = useConfirmWarnings({
+    title: 'Is that score right?',
+    confirmLabel: 'Save anyway',
+  });
   const [isEnteringResult, setIsEnteringResult] = useState(false);
   const reference = { tournamentId: tournament.id, matchId: match.id };
   const teamNames = mapTeams((team) =>
@@ -41,6 +47,9 @@ export function MatchSheet({
   const runAndClose = (write: () => Promise<unknown>) => runTask(() => write().then(onClose));
 
   async function saveResult(score: Score) {
+    const warning = `${formatScore(score)} does not fit the rules: ${describeRules(tournament.rules)}.`;
+    if (!isPossibleFinalScore(score, tournament.rules) && !(await confirmScore([warning])))
+      return false;
     await enterMatchResult(store, reference, score);
     return true;
   }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { observeTournament } from '../../db/tournaments/tournamentQueries';
 import { startMatch } from '../../db/tournaments/tournamentWrites';
 import type { Match } from '../../domain/tournament/bracketTypes';
@@ -9,7 +8,7 @@ import { useStore } from '../shared/appContext';
 import { DeletedScreen, LoadingScreen } from '../shared/FallbackScreens';
 import { useQuery } from '../shared/useQuery';
 import { useRunTask } from '../shared/useTask';
-import { BracketView } from './BracketView';
+import { BracketScroller } from './BracketScroller';
 import { MatchQueue } from './MatchQueue';
 import { MatchSheet } from './MatchSheet';
 import { RoundRobinTable } from './RoundRobinTable';
@@ -48,9 +47,7 @@ export function TournamentScreen({ navigation, route }: ScreenProps<'Tournament'
         <TournamentBoard view={view} />
         <MatchQueue view={view} onPlay={playMatch} onOpenOptions={setOptionsMatch} />
         <RoundRobinTable view={view} />
-        <ScrollView horizontal>
-          <BracketView view={view} onSelect={selectMatch} />
-        </ScrollView>
+        <BracketScroller key={view.bracket.validLinks.length} view={view} onSelect={selectMatch} />
       </ScrollBody>
       {optionsMatch && (
         <MatchSheet

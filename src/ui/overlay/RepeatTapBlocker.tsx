@@ -1,39 +1,61 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, TARGET_SIZE } from '../theme';
+import { useRequiredContext } from '../requiredContext';
+import { LARGE_TARGET_SIZE, layout } from '../theme';
 
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 
-interface TapPosition {
-  pageX: number;
-  pageY: number;
+interface Tap {
+  left: number;
+  top: number;
+  time: number;
 }
 
-const BlockRepeatTapContext = createContext<(tap: TapPosition) => void>(() => undefined);
+interface RepeatTapControls {
+  recordTap: (position: { pageX: number; pageY: number }) => void;
+  /** Covers the position of the last tap, if it was recent enough to begin a double tap. */
+  blockRepeatTap: () => void;
+}
 
-export function useBlockRepeatTap() {
-  return use(BlockRepeatTapContext);
+const RepeatTapContext = createContext<RepeatTapControls | null>(null);
+
+export function useRepeatTapControls(): RepeatTapControls {
+  return useRequiredContext(RepeatTapContext);
 }
 
 /**
- * Briefly covers the position of a button press. Otherwise the second tap of a double tap would hit
- * whatever replaced the button, such as a throw button after Start.
+ * Keeps the second tap of a double tap from hitting whatever the first one put under the finger,
+ * such as Confirm after the winning point.
  */
 export function RepeatTapBlocker({ children }: { children: ReactNode }) {
-  const [tap, setTap] = useState<TapPosition>();
+  const lastTap = useRef<Tap>(undefined);
+  const [blockedTap, setBlockedTap] = useState<Tap>();
+  const controls = useMemo<RepeatTapControls>(
+    () => ({
+      recordTap({ pageX, pageY }) {
+        lastTap.current = { left: pageX, top: pageY, time: performance.now() };
+      },
+      blockRepeatTap() {
+        const tap = lastTap.current;
+        if (tap && performance.now() - tap.time < DOUBLE_TAP_TIMEOUT_MS) setBlockedTap(tap);
+      },
+    }),
+    [],
+  );
   useEffect(() => {
-    if (!tap) return;
-    const timer = setTimeout(() => setTap(undefined), DOUBLE_TAP_TIMEOUT_MS);
+    if (!blockedTap) return;
+    const timer = setTimeout(() => setBlockedTap(undefined), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [tap]);
+  }, [blockedTap]);
+
   return (
     <View style={layout.fill}>
-      <BlockRepeatTapContext value={setTap}>{children}</BlockRepeatTapContext>
-      {tap && (
+      <RepeatTapContext value={controls}>{children}</RepeatTapContext>
+      {blockedTap && (
         <View
           collapsable={false}
           onStartShouldSetResponder={() => true}
-          style={[styles.blocker, { left: tap.pageX, top: tap.pageY }]}
+          style={[styles.blocker, { left: blockedTap.left, top: blockedTap.top }]}
         />
       )}
     </View>
@@ -43,8 +65,8 @@ export function RepeatTapBlocker({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   blocker: {
     position: 'absolute',
-    width: TARGET_SIZE,
-    height: TARGET_SIZE,
-    margin: -TARGET_SIZE / 2,
+    width: LARGE_TARGET_SIZE,
+    height: LARGE_TARGET_SIZE,
+    margin: -LARGE_TARGET_SIZE / 2,
   },
 });

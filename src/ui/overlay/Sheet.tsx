@@ -15,6 +15,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { createStyles, layout, RADIUS, SPACE } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
+import { useRepeatTapControls } from './RepeatTapBlocker';
 import { useSheetRegistration } from './SheetHost';
 
 interface SheetProps {
@@ -26,15 +27,16 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-function useAndroidBack(onBack: (() => void) | undefined): void {
+/** Back never reaches the screen behind a sheet, even one that cannot be closed. */
+function useAndroidBack(isEnabled: boolean, onBack: (() => void) | undefined): void {
   useEffect(() => {
-    if (Platform.OS !== 'android' || !onBack) return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      onBack?.();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isEnabled, onBack]);
 }
 
 /** An overlay, not a Modal: iOS drops a picker or share sheet that opens while a Modal closes. */
@@ -42,17 +44,33 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCovered } = useSheetRegistration();
-  useAndroidBack(isCovered ? undefined : onClose);
+  const { blockRepeatTap } = useRepeatTapControls();
+  useAndroidBack(!isCovered, onClose);
   useAnnouncement(title);
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    blockRepeatTap();
+    return blockRepeatTap;
+  }, [blockRepeatTap]);
+
+  // The iOS number pad has no dismiss key, so a tap outside must not discard the input.
+  const handleScrimPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose?.());
+
   return (
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        collapsable={false}
         aria-hidden={isCovered}
         style={[styles.scrim, { paddingTop: insets.top + SPACE.lg }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleScrimPress}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           role="dialog"
           aria-modal

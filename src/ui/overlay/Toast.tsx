@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '../requiredContext';
 import { Text } from '../Text';
-import { createStyles, layout, RADIUS, SPACE } from '../theme';
+import { createStyles, HEADER_HEIGHT, layout, RADIUS, SPACE } from '../theme';
 
 const TOAST_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 8000;
@@ -61,7 +61,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ShowToastContext value={showToast}>
       {children}
-      {message && <Toast message={message} top={insets.top + SPACE.md} />}
+      {message && <Toast message={message} top={insets.top + HEADER_HEIGHT + SPACE.xs} />}
     </ShowToastContext>
   );
 }

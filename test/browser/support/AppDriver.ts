@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { findCenter, type Touchscreen } from './Touchscreen';
 
+const DOUBLE_TAP_GAP_MS = 80;
 const SWIPE_DELTAS = { up: [0, -90], down: [0, 90], left: [-90, 0], right: [90, 0] } as const;
 
 interface GameOptions {
@@ -24,6 +25,13 @@ export class AppDriver {
 
   async tapButtons(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) await this.touchscreen.tapElement(this.getButton(name).first());
+  }
+
+  async doubleTapButton(name: string): Promise<void> {
+    const center = await findCenter(this.getButton(name));
+    await this.touchscreen.tapPoint(center);
+    await this.page.waitForTimeout(DOUBLE_TAP_GAP_MS);
+    await this.touchscreen.tapPoint(center);
   }
 
   async toggleSwitch(name: string): Promise<void> {

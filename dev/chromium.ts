@@ -1,4 +1,6 @@
+import type { Locator } from '@playwright/test';
 import { sync as findExecutable } from 'which';
+import { requireValue } from '../src/domain/errors';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -18,4 +20,14 @@ export function getChromiumLaunchOptions() {
     );
   }
   return { executablePath, args: ['--use-fake-device-for-media-stream', '--disable-quic'] };
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export async function findCenter(target: Locator): Promise<Point> {
+  const box = requireValue(await target.boundingBox(), 'the bounding box of `target`');
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }

@@ -7,6 +7,7 @@ import { IncompatibleDatabaseError } from '../../src/db/errors';
 import { migrations, schema } from '../../src/db/schema';
 
 interface Loki {
+  collections: { binaryIndices: object }[];
   getCollection(name: string): { by(field: 'id', id: string): RawRecord };
   saveDatabase(callback: (error?: unknown) => void): void;
 }
@@ -56,6 +57,11 @@ class NonDeletingStorage extends IndexedDbStorage {
   }
 }
 
+/** Loki serializes each index whole on every save, which costs more than scanning without one. */
+function dropSecondaryIndexes(loki: Loki): void {
+  for (const collection of loki.collections) collection.binaryIndices = {};
+}
+
 /** Two tabs would overwrite each other's saves, so the newer tab takes the database over. */
 function acquireDatabaseLock(dbName: string): void {
   navigator.locks
@@ -78,7 +84,6 @@ export function openLokiAdapter(dbName: string): Promise<DatabaseAdapter> {
       extraLokiOptions,
       onSetUpError: reject,
     });
-    // The adapter answers its first call once it is set up.
-    adapter.getLocal('', () => resolve(adapter));
+    adapter.unsafeExecute({ loki: dropSecondaryIndexes }, () => resolve(adapter));
   });
 }

@@ -1,4 +1,5 @@
-import { unzipSync, type Unzipped } from 'fflate';
+import { attempt, sumBy } from 'es-toolkit';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { UserFacingError } from './errors';
 
 export const MEGABYTE = 1_000_000;
@@ -17,26 +18,30 @@ export function assertWithinLimit(byteCount: number, { subject, maxBytes }: Size
   }
 }
 
+const MAX_ZIP_ENTRY_COUNT = 65_535;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
 export function isZip(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
-/** Returns null for a damaged archive. Checks the declared sizes before it inflates anything. */
-export function unzipWithinLimit(bytes: Uint8Array, limit: SizeLimit): Unzipped | null {
-  let unpackedSize = 0;
-  try {
-    unzipSync(bytes, {
-      filter({ size, originalSize }) {
-        unpackedSize += Math.max(size, originalSize);
-        return false;
-      },
-    });
-    assertWithinLimit(unpackedSize, limit);
-    return unzipSync(bytes);
-  } catch (error) {
-    if (error instanceof UserFacingError) throw error;
-    return null;
-  }
+/** Lists the entries without inflating any, or returns null for a damaged archive. */
+export function listZipEntries(
+  bytes: Uint8Array,
+  unpackedLimit: SizeLimit,
+): UnzipFileInfo[] | null {
+  const entries: UnzipFileInfo[] = [];
+  const recordEntry = (entry: UnzipFileInfo) => {
+    entries.push(entry);
+    if (entries.length > MAX_ZIP_ENTRY_COUNT)
+      throw new RangeError(`The archive has over ${MAX_ZIP_ENTRY_COUNT} entries`);
+    return false;
+  };
+  const [error] = attempt(() => unzipSync(bytes, { filter: recordEntry }));
+  if (error) return null;
+  assertWithinLimit(
+    sumBy(entries, ({ size, originalSize }) => Math.max(size, originalSize)),
+    unpackedLimit,
+  );
+  return entries;
 }

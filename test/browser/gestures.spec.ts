@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
+import { findCenter } from '../../dev/chromium';
 import { test } from './support/fixtures';
-import { findCenter } from './support/Touchscreen';
 
 test('a game scored by gestures across a reload gives each player the right numbers', async ({
   app,
@@ -78,7 +78,7 @@ test('a mouse drag from a chip is a swipe and no click', async ({ app, page }) =
 test('a double tap on Start creates one game and no throw', async ({ app }) => {
   await app.tapButtons('New game');
   await app.enterNames(['Ava', 'Ben', 'Cy']);
-  await app.doubleTapButton('Start');
+  await app.doubleTapButton('Start', 'Undo');
   await app.tapButtons('Log');
   await app.expectText('No throws yet');
   await app.tapButtons('Menu', 'Exit');
@@ -87,14 +87,14 @@ test('a double tap on Start creates one game and no throw', async ({ app }) => {
 
 test('a double tap on More records no team point', async ({ app }) => {
   await app.startGame();
-  await app.doubleTapButton('More');
+  await app.doubleTapButton('More', 'Close');
   await app.tapButtons('Close');
   await app.expectScore(0, 0);
 });
 
 test('a double tap on the winning point does not confirm the win', async ({ app }) => {
   await app.startGame({ scoreLimit: 1, winByTwo: false });
-  await app.doubleTapButton('Point');
+  await app.doubleTapButton('Point', 'Confirm');
   await app.tapButtons('Undo last action');
   await app.expectText('Undone: Ava – Point');
 });

@@ -2,9 +2,9 @@ import type { Game } from '../../domain/game/types';
 import { createYielder, type ProgressListener } from '../../domain/scheduling';
 
 /** Small enough that processing one batch does not stall an interpreter without a JIT. */
-const MAX_BATCH_COST = 800;
+const MAX_BATCH_COST = 1000;
 /** The cost of a game's own rows, in units of one action. */
-const GAME_ROW_COST = 10;
+const GAME_ROW_COST = 5;
 
 /** Splits `games` into consecutive batches of whole games with a bounded number of rows. */
 function splitIntoBatches(games: readonly Game[]): Game[][] {

@@ -1,8 +1,9 @@
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { MANIFEST_ENTRY } from '../backup/format';
 import { UserFacingError } from '../errors';
-import { unzipWithinLimit } from '../files';
+import { listZipEntries } from '../files';
+import { createYielder } from '../scheduling';
 import { UNPACKED_SHEET_LIMIT } from './limits';
 import type { SheetRow } from './types';
 
@@ -20,13 +21,19 @@ function formatCell(value: unknown): string {
 export async function decodeWorkbook(
   bytes: Uint8Array,
 ): Promise<{ name: string; rows: SheetRow[] }[]> {
-  const entries = unzipWithinLimit(bytes, UNPACKED_SHEET_LIMIT);
+  const entries = listZipEntries(bytes, UNPACKED_SHEET_LIMIT);
   if (!entries) throw new UserFacingError(UNREADABLE_MESSAGE);
-  if (MANIFEST_ENTRY in entries)
+  if (entries.some(({ name }) => name === MANIFEST_ENTRY))
     throw new UserFacingError('This looks like a backup. Use “Restore a backup” for it.');
+  const yieldIfNeeded = createYielder();
   try {
     // The library inflates large entries in a Worker, which Hermes lacks, so it gets them stored.
-    const sheets = await readWorkbook(zipSync(entries, { level: 0 }).buffer);
+    const documents = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+    await yieldIfNeeded();
+    const storedArchive = zipSync(documents, { level: 0 });
+    await yieldIfNeeded();
+    const sheets = await readWorkbook(storedArchive.buffer);
+    await yieldIfNeeded();
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map((values, index) => ({ line: index + 1, cells: values.map(formatCell) })),

@@ -11,8 +11,9 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { layout } from '../../ui/theme';
 import { useStackNavigation } from '../routes';
-import { useQuery, useRatings } from '../shared/useQuery';
+import { useQuery } from '../shared/useQuery';
 import { GameList } from './GameList';
+import { usePreloadPlayers } from './usePreloadPlayers';
 
 function FilteredGames({ page }: { page: GamePage }) {
   const [status, setStatus] = useState<GameStatus | null>(null);
@@ -44,8 +45,7 @@ function FilteredGames({ page }: { page: GamePage }) {
 export function GamesScreen() {
   const navigation = useStackNavigation();
   const page = useQuery(observeGameList);
-  // Computed in the background now, so that the screens that need them open at once.
-  useRatings();
+  usePreloadPlayers();
   return (
     <Screen
       title="Games"

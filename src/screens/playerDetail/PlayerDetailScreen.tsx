@@ -1,6 +1,7 @@
 import { listPlayerGames } from '../../domain/league';
 import { listBestTables, listBestTeammates, MIN_SHARED_GAMES } from '../../domain/stats/breakdowns';
 import { getPlayerStats } from '../../domain/stats/playerStats';
+import { Deferred } from '../../ui/Deferred';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 import { DeletedScreen, LoadingScreen } from '../shared/FallbackScreens';
@@ -39,8 +40,10 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
           emptyNote={`Needs ${MIN_SHARED_GAMES} finished games on the same table.`}
           entries={listBestTables(league, player.id)}
         />
-        <GamesPlayed league={league} playerId={player.id} games={games} />
-        <PlayerInsights league={league} ratings={ratings} playerId={player.id} games={games} />
+        <Deferred>
+          <GamesPlayed league={league} playerId={player.id} games={games} />
+          <PlayerInsights league={league} ratings={ratings} playerId={player.id} games={games} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { findCenter, type Touchscreen } from './Touchscreen';
+import { findCenter } from '../../../dev/chromium';
+import type { Touchscreen } from './Touchscreen';
 
-const DOUBLE_TAP_GAP_MS = 80;
 const SWIPE_DELTAS = { up: [0, -90], down: [0, 90], left: [-90, 0], right: [90, 0] } as const;
 
 interface GameOptions {
@@ -27,11 +27,14 @@ export class AppDriver {
     for (const name of names) await this.touchscreen.tapElement(this.getButton(name).first());
   }
 
-  async doubleTapButton(name: string): Promise<void> {
+  /** Taps again once `revealedName` has appeared. The page's clock is paused, so no time passes. */
+  async doubleTapButton(name: string, revealedName: string): Promise<void> {
     const center = await findCenter(this.getButton(name));
+    await this.page.clock.pauseAt(Date.now() + 60_000);
     await this.touchscreen.tapPoint(center);
-    await this.page.waitForTimeout(DOUBLE_TAP_GAP_MS);
+    await this.expectButtons(revealedName);
     await this.touchscreen.tapPoint(center);
+    await this.page.clock.resume();
   }
 
   async toggleSwitch(name: string): Promise<void> {

@@ -1,18 +1,5 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
-import { requireValue } from '../../../src/domain/errors';
-
-const SWIPE_STEP_COUNT = 4;
-const LONG_PRESS_DURATION_MS = 800;
-
-interface Point {
-  x: number;
-  y: number;
-}
-
-export async function findCenter(target: Locator): Promise<Point> {
-  const box = requireValue(await target.boundingBox(), 'the bounding box of `target`');
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
+import type { Point } from '../../../dev/chromium';
 
 /** Dispatches real touch input, and counts the touches. */
 export class Touchscreen {

@@ -1,0 +1,13 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { TabParams } from '../routes';
+import { useRatings } from '../shared/useQuery';
+
+/** Computes the ratings after launch and then mounts the Players tab, so that it opens at once. */
+export function usePreloadPlayers(): void {
+  const navigation = useNavigation<NavigationProp<TabParams>>();
+  const areRatingsReady = useRatings() !== undefined;
+  useEffect(() => {
+    if (areRatingsReady) navigation.preload('Players');
+  }, [navigation, areRatingsReady]);
+}

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
-import { findCenter } from './support/Touchscreen';
+import { findCenter } from '../../dev/chromium';
 
 async function playToSevenSix(app: AppDriver) {
   await app.startGame();

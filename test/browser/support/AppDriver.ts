@@ -27,12 +27,15 @@ export class AppDriver {
     for (const name of names) await this.touchscreen.tapElement(this.getButton(name).first());
   }
 
-  /** Taps again once `revealedName` has appeared. The page's clock is paused, so no time passes. */
+  /** Taps again once `revealedName` has appeared. The page's clock is stepped, so load cannot widen the gap. */
   async doubleTapButton(name: string, revealedName: string): Promise<void> {
     const center = await findCenter(this.getButton(name));
     await this.page.clock.pauseAt(Date.now() + 60_000);
     await this.touchscreen.tapPoint(center);
-    await this.expectButtons(revealedName);
+    await expect(async () => {
+      await this.page.clock.runFor(5);
+      expect(await this.getButton(revealedName).isVisible()).toBe(true);
+    }).toPass();
     await this.touchscreen.tapPoint(center);
     await this.page.clock.resume();
   }

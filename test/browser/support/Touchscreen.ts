@@ -1,6 +1,9 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { Point } from '../../../dev/chromium';
 
+const SWIPE_STEP_COUNT = 4;
+const LONG_PRESS_DURATION_MS = 800;
+
 /** Dispatches real touch input, and counts the touches. */
 export class Touchscreen {
   touchCount = 0;

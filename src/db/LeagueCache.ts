@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { distinctUntilChanged, type Observable } from 'rxjs';
 import type { Game } from '../domain/game/types';
 import { compareGames, type League } from '../domain/league';
-import { createYielder } from '../domain/scheduling';
+import { yieldIfNeeded } from '../domain/scheduling';
 import { importCodec, playerCodec, tableCodec, tournamentCodec } from './codecs';
 import { fetchGames } from './games/gameReads';
 import { fetchEntityMap, fetchIds, matchAnyOf, observeQuery, type Codec } from './rows';
@@ -106,7 +106,6 @@ export class LeagueCache {
     gameIds: ReadonlySet<string>,
   ): Promise<Game[]> {
     const games = cached.filter((game) => !gameIds.has(game.id));
-    const yieldIfNeeded = createYielder();
     for (const ids of chunk([...gameIds], GAMES_PER_QUERY)) {
       await yieldIfNeeded();
       games.push(...(await fetchGames(this.database, matchAnyOf('id', ids))));

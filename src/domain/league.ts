@@ -1,5 +1,5 @@
 import { DEFAULT_RULES } from './game/rules';
-import { findTeam } from './game/teams';
+import { listPlayerIds } from './game/teams';
 import type { Game, GameSetup } from './game/types';
 import { memoizeByIdentity } from './memoize';
 import { compareNames } from './names';
@@ -64,18 +64,26 @@ export function listActiveTables(league: League): Table[] {
   return [...league.tables.values()].filter((table) => !table.deleted).sort(compareNames);
 }
 
-export function listPlayerGames(games: readonly Game[], playerId: string): Game[] {
-  return games.filter((game) => findTeam(game.lineup, playerId) !== undefined);
+const indexGamesByPlayer = memoizeByIdentity((games: readonly Game[]) => {
+  const gamesByPlayer = new Map<string, Game[]>();
+  for (const game of games) {
+    for (const playerId of listPlayerIds(game.lineup)) {
+      const playerGames = gamesByPlayer.get(playerId);
+      if (playerGames) playerGames.push(game);
+      else gamesByPlayer.set(playerId, [game]);
+    }
+  }
+  return gamesByPlayer;
+});
+
+export function listPlayerGames(games: readonly Game[], playerId: string): readonly Game[] {
+  return indexGamesByPlayer(games).get(playerId) ?? [];
 }
 
 /** Active players, ordered by their latest game or, without one, their creation. */
 export function listPlayersByRecency(league: League): Player[] {
-  const latestSortKeys = new Map<string, number>();
-  for (const { lineup, sortKey } of league.games) {
-    for (const playerId of lineup.A) latestSortKeys.set(playerId, sortKey);
-    for (const playerId of lineup.B) latestSortKeys.set(playerId, sortKey);
-  }
-  const getRecency = (player: Player) => latestSortKeys.get(player.id) ?? player.createdAt;
+  const getRecency = (player: Player) =>
+    listPlayerGames(league.games, player.id).at(-1)?.sortKey ?? player.createdAt;
   return listActivePlayers(league).sort(
     (first, second) => getRecency(second) - getRecency(first) || compareNames(first, second),
   );

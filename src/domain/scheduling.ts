@@ -1,19 +1,26 @@
+import { delay } from 'es-toolkit';
+
 /** Receives the completed fraction of a long operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
 const TIME_SLICE_MS = 12;
 
+/** The current stretch of uninterrupted work, which ends when the event loop next runs timers. */
+let currentSlice: { startTime: number; end: Promise<void> } | undefined;
+
+async function endSliceOnNextTimer(): Promise<void> {
+  await delay(0);
+  currentSlice = undefined;
+}
+
 /**
- * Returns a function to await between the steps of a long computation. It yields to the event loop
- * only once the time slice is used up, because a timer costs a whole frame in React Native.
+ * To be awaited between the steps of a long computation. It yields to the event loop only once the
+ * time slice is used up, because a timer costs a whole frame in React Native.
  */
-export function createYielder(): () => Promise<void> {
-  let sliceStart = performance.now();
-  return async () => {
-    if (performance.now() - sliceStart < TIME_SLICE_MS) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    sliceStart = performance.now();
-  };
+export async function yieldIfNeeded(): Promise<void> {
+  if (currentSlice && performance.now() - currentSlice.startTime >= TIME_SLICE_MS)
+    await currentSlice.end;
+  currentSlice ??= { startTime: performance.now(), end: endSliceOnNextTimer() };
 }
 
 const ITEMS_PER_CLOCK_CHECK = 32;
@@ -23,7 +30,6 @@ export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Result,
 ): Promise<Result[]> {
-  const yieldIfNeeded = createYielder();
   const results: Result[] = [];
   for (const item of items) {
     if (results.length % ITEMS_PER_CLOCK_CHECK === 0) await yieldIfNeeded();

@@ -1,14 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { createYielder } from '../domain/scheduling';
+import { yieldIfNeeded } from '../domain/scheduling';
 import type { FileExchange } from '../services';
 
 const incomingDirectory = new Directory(Paths.cache, 'DocumentPicker');
 const outgoingDirectory = new Directory(Paths.cache, 'outgoing');
 
 async function writeChunks(file: File, chunks: readonly Uint8Array[]): Promise<void> {
-  const yieldIfNeeded = createYielder();
   const handle = file.open();
   try {
     for (const chunk of chunks) {

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { findCenter } from '../../dev/chromium';
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
-import { findCenter } from '../../dev/chromium';
 
 async function playToSevenSix(app: AppDriver) {
   await app.startGame();

@@ -3,7 +3,7 @@ import { ArchiveWriter } from '../../domain/backup/ArchiveWriter';
 import { getGamesEntryName, getPhotoEntryName, LEAGUE_ENTRY } from '../../domain/backup/format';
 import { encodeGameRecord } from '../../domain/backup/gameRecords';
 import type { Table } from '../../domain/league';
-import { createYielder, type ProgressListener } from '../../domain/scheduling';
+import { yieldIfNeeded, type ProgressListener } from '../../domain/scheduling';
 import { formatIsoDate } from '../../domain/sheet/dates';
 import type { OutgoingFile } from '../../services';
 import { listIds, mapGameBatches } from '../games/gameBatches';
@@ -11,7 +11,6 @@ import { fetchGamesWithActions } from '../games/gameReads';
 import type { Store } from '../store';
 
 async function addPhotos(store: Store, archive: ArchiveWriter, tables: Iterable<Table>) {
-  const yieldIfNeeded = createYielder();
   const records = [];
   for (const table of tables) {
     const jpeg = table.photoUri === null ? null : await store.photoStore.readPhoto(table.photoUri);

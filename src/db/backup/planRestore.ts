@@ -4,7 +4,7 @@ import type { Backup } from '../../domain/backup/readBackup';
 import { areActionsEqual } from '../../domain/game/actions';
 import type { Game, GameWithActions } from '../../domain/game/types';
 import type { League } from '../../domain/league';
-import { createYielder, type ProgressListener } from '../../domain/scheduling';
+import { yieldIfNeeded, type ProgressListener } from '../../domain/scheduling';
 import {
   mergeTournaments,
   selectConflictingTournaments,
@@ -64,7 +64,6 @@ export async function planRestore(
   backup: Backup,
   onProgress?: ProgressListener,
 ): Promise<RestorePlan> {
-  const yieldIfNeeded = createYielder();
   const league = await store.leagueCache.loadLeague();
   const match = matchBackup(league, backup);
   const newGames: Game[] = [];

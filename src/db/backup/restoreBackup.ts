@@ -3,7 +3,7 @@ import type { Backup } from '../../domain/backup/readBackup';
 import { requireValue } from '../../domain/errors';
 import type { GameWithActions } from '../../domain/game/types';
 import { indexGamesById } from '../../domain/league';
-import { createYielder, type ProgressListener } from '../../domain/scheduling';
+import { yieldIfNeeded, type ProgressListener } from '../../domain/scheduling';
 import { mergeTournaments } from '../../domain/tournament/mergeTournaments';
 import { importCodec, playerCodec, tableCodec, tournamentCodec } from '../codecs';
 import { prepareGameInsert, prepareGameReplace } from '../games/gameChanges';
@@ -14,7 +14,6 @@ import { saveNewPhoto, writeWithPhotoCleanup } from '../tables/photoFiles';
 import { listMissingPhotos } from './planRestore';
 
 async function restorePhotos(store: Store, backup: Backup, match: BackupMatch): Promise<void> {
-  const yieldIfNeeded = createYielder();
   const league = await store.leagueCache.loadLeague();
   for (const { id, isPhotoRotated } of await listMissingPhotos(store, league, backup, match)) {
     const table = requireValue(league.tables.get(match.mapTableId(id)), 'the restored table');
@@ -57,7 +56,6 @@ export function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<void> {
   return writeWithPhotoCleanup(store, async () => {
-    const yieldIfNeeded = createYielder();
     const league = await store.leagueCache.loadLeague();
     const storedGames = indexGamesById(league.games);
     const match = matchBackup(league, backup);

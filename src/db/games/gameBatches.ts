@@ -1,8 +1,8 @@
 import type { Game } from '../../domain/game/types';
-import { createYielder, type ProgressListener } from '../../domain/scheduling';
+import { yieldIfNeeded, type ProgressListener } from '../../domain/scheduling';
 
 /** Small enough that processing one batch does not stall an interpreter without a JIT. */
-const MAX_BATCH_COST = 1000;
+const MAX_BATCH_COST = 600;
 /** The cost of a game's own rows, in units of one action. */
 const GAME_ROW_COST = 5;
 
@@ -27,13 +27,12 @@ export async function mapGameBatches<Result>(
   processBatch: (batch: Game[], index: number) => Promise<Result>,
   onProgress?: ProgressListener,
 ): Promise<Result[]> {
-  const yieldIfNeeded = createYielder();
   const batches = splitIntoBatches(games);
   const results: Result[] = [];
   for (const [index, batch] of batches.entries()) {
+    await yieldIfNeeded();
     results.push(await processBatch(batch, index));
     onProgress?.(results.length / batches.length);
-    await yieldIfNeeded();
   }
   return results;
 }

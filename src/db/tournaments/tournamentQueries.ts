@@ -1,6 +1,6 @@
 import { switchMap, type Observable } from 'rxjs';
 import type { League } from '../../domain/league';
-import { createYielder } from '../../domain/scheduling';
+import { yieldIfNeeded } from '../../domain/scheduling';
 import { getBracket } from '../../domain/tournament/bracket';
 import type { Bracket } from '../../domain/tournament/bracketTypes';
 import { listTitles } from '../../domain/tournament/participation';
@@ -34,7 +34,6 @@ export function observeTournament(
 export function observeTournaments({ leagueCache }: Store): Observable<TournamentView[]> {
   return leagueCache.observeLeague().pipe(
     switchMap(async (league) => {
-      const yieldIfNeeded = createYielder();
       const views: TournamentView[] = [];
       for (const tournament of league.tournaments.values()) {
         views.push(await buildView(league, tournament));

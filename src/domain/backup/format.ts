@@ -81,9 +81,8 @@ export const leagueSchema = z.object({
   ),
 });
 
-/** Seq, kind, team, thrower, catcher, time, undone. Players are lineup indexes, or -1 for none. */
+/** Kind, team, thrower, catcher, time since the game's `sortKey`, undone. Players are lineup indexes. */
 const actionSchema = z.tuple([
-  z.number(),
   z.enum(ALL_KINDS),
   z.enum(TEAMS),
   z.number(),
@@ -103,7 +102,6 @@ const gameSchema = z.object({
   startedAt: timestamp.nullable(),
   endedAt: timestamp.nullable(),
   sortKey: timestamp,
-  nextSeq: z.int32().min(1),
   keepPlaying: z.boolean(),
   importId: id.nullable(),
   actions: z.array(actionSchema),

@@ -11,15 +11,14 @@ import { isTimestamp, type BackupGame } from './format';
 export function encodeGameRecord({ game, actions }: GameWithActions): BackupGame {
   const playerIds: (string | null)[] = listPlayerIds(game.lineup);
   return {
-    ...omit(game, ['tally']),
+    ...omit(game, ['tally', 'nextSeq']),
     lineup: mapTeams((team) => [...game.lineup[team]]),
     actions: actions.map((action) => [
-      action.seq,
       action.type,
       action.team,
       playerIds.indexOf(action.throwerId),
       playerIds.indexOf(action.catcherId),
-      action.createdAt,
+      action.createdAt - game.sortKey,
       action.undone,
     ]),
   };
@@ -27,11 +26,11 @@ export function encodeGameRecord({ game, actions }: GameWithActions): BackupGame
 
 export function decodeActions(record: BackupGame): Action[] {
   const playerIds = listPlayerIds(record.lineup);
-  return record.actions.map(([seq, type, team, throwerIndex, catcherIndex, createdAt, undone]) => {
-    const action = createAction(record.id, seq, {
+  return record.actions.map(([type, team, throwerIndex, catcherIndex, elapsed, undone], index) => {
+    const action = createAction(record.id, index + 1, {
       type,
       team,
-      createdAt,
+      createdAt: record.sortKey + elapsed,
       throwerId: playerIds[throwerIndex] ?? null,
       catcherId: playerIds[catcherIndex] ?? null,
     });
@@ -40,15 +39,11 @@ export function decodeActions(record: BackupGame): Action[] {
 }
 
 function areActionsValid(game: Game, actions: readonly Action[]): boolean {
-  return (
-    game.nextSeq === actions.length + 1 &&
-    actions.every(
-      (action, index) =>
-        action.seq === index + 1 &&
-        isTimestamp(action.createdAt) &&
-        // An undone throw may be of a kind that was switched off later.
-        (action.undone || !getThrowError(game, action)),
-    )
+  return actions.every(
+    (action) =>
+      isTimestamp(action.createdAt) &&
+      // An undone throw may be of a kind that was switched off later.
+      (action.undone || !getThrowError(game, action)),
   );
 }
 
@@ -64,7 +59,11 @@ function isOutcomeValid(game: Game): boolean {
 
 /** Replays the record's log. Returns null if the record is not a game that the app could produce. */
 export function decodeGameRecord(record: BackupGame): Game | null {
-  const declared: Game = { ...omit(record, ['actions']), tally: createEmptyTally(record.lineup) };
+  const declared: Game = {
+    ...omit(record, ['actions']),
+    nextSeq: record.actions.length + 1,
+    tally: createEmptyTally(record.lineup),
+  };
   const actions = decodeActions(record);
   if (getLineupError(declared.lineup) || !areActionsValid(declared, actions)) return null;
   const game = replayLog(declared, selectLog(actions));

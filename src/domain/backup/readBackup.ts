@@ -1,7 +1,7 @@
 import { requireValue } from '../errors';
 import { listPlayerIds } from '../game/teams';
 import type { Game, GameWithActions } from '../game/types';
-import { createYielder, type ProgressListener } from '../scheduling';
+import { yieldIfNeeded, type ProgressListener } from '../scheduling';
 import { getTournamentError } from '../tournament/validation';
 import { ArchiveReader, createDamageError } from './ArchiveReader';
 import {
@@ -57,7 +57,6 @@ export async function readBackup(
   bytes: Uint8Array,
   onProgress?: ProgressListener,
 ): Promise<Backup> {
-  const yieldIfNeeded = createYielder();
   const archive = new ArchiveReader(bytes);
   await yieldIfNeeded();
   const league = archive.readVerifiedJson(LEAGUE_ENTRY, leagueSchema);

@@ -32,6 +32,10 @@ export function findPendingWinner(game: Game): Team | null {
   return game.status === 'InProgress' ? findWinningTeam(game.score, game.rules) : null;
 }
 
+export function hasWon({ winner, lineup }: Game, playerId: string): boolean {
+  return winner !== null && lineup[winner].includes(playerId);
+}
+
 export function isAwaitingConfirmation(game: Game): boolean {
   return findPendingWinner(game) !== null && !game.keepPlaying;
 }

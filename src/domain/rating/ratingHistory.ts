@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { listPlayerIds } from '../game/teams';
 import type { Game } from '../game/types';
-import { createYielder } from '../scheduling';
+import { yieldIfNeeded } from '../scheduling';
 import type { Gaussian } from './probability';
 import { RatingModel, type Rating, type RatingLookup } from './RatingModel';
 
@@ -65,7 +65,6 @@ export async function buildRatingHistory(
   games: readonly Game[],
   previous?: RatingHistory,
 ): Promise<RatingHistory> {
-  const yieldIfNeeded = createYielder();
   const checkpoints: Checkpoint[] = [];
   let reusable = previous?.checkpoints ?? [];
   let model = new RatingModel();

@@ -61,7 +61,7 @@ export async function decodeSheetFile(bytes: Uint8Array): Promise<[Worksheet, ..
   assertWithinLimit(bytes.length, SHEET_SIZE_LIMIT);
   const sheets = isZip(bytes)
     ? await decodeWorkbook(bytes)
-    : [{ name: '', rows: decodeTextRows(bytes) }];
+    : [{ name: '', rows: await decodeTextRows(bytes) }];
   const worksheets = await Promise.all(sheets.map(({ name, rows }) => buildWorksheet(name, rows)));
   const countMissing = (worksheet: Worksheet) => listMissingColumns(guessColumns(worksheet)).length;
   const [best, ...others] = worksheets

@@ -3,6 +3,7 @@ import { detect } from 'chardet';
 import { maxBy } from 'es-toolkit';
 import { parse } from 'papaparse';
 import { UserFacingError } from '../errors';
+import { mapInSlices, yieldIfNeeded } from '../scheduling';
 import { isScoreLike } from './cells';
 import type { SheetRow } from './types';
 
@@ -19,11 +20,12 @@ function findDelimiter(text: string): string | undefined {
 
 /** The bytes around the first non-ASCII one, because detection on a whole file is slow. */
 function sampleNonAscii(bytes: Uint8Array): Uint8Array {
-  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 1000);
-  return bytes.subarray(start, start + 4000);
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 200);
+  return bytes.subarray(start, start + 2000);
 }
 
-export function decodeTextRows(bytes: Uint8Array): SheetRow[] {
+export async function decodeTextRows(bytes: Uint8Array): Promise<SheetRow[]> {
+  await yieldIfNeeded();
   const encoding = normalizeEncoding(detect(sampleNonAscii(bytes)) ?? '') ?? undefined;
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
   if (text.includes('\0\0')) {
@@ -32,9 +34,10 @@ export function decodeTextRows(bytes: Uint8Array): SheetRow[] {
     );
   }
 
+  await yieldIfNeeded();
   const { data, errors } = parse<string[]>(text, { delimiter: findDelimiter(text), newline: '\n' });
   let nextLine = 1;
-  const rows = data.map((cells) => {
+  const rows = await mapInSlices(data, (cells) => {
     const line = nextLine;
     nextLine += cells.join('').split('\n').length;
     return { line, cells };

@@ -3,7 +3,7 @@ import readWorkbook from 'read-excel-file/universal';
 import { MANIFEST_ENTRY } from '../backup/format';
 import { UserFacingError } from '../errors';
 import { listZipEntries } from '../files';
-import { createYielder } from '../scheduling';
+import { yieldIfNeeded } from '../scheduling';
 import { UNPACKED_SHEET_LIMIT } from './limits';
 import type { SheetRow } from './types';
 
@@ -25,7 +25,6 @@ export async function decodeWorkbook(
   if (!entries) throw new UserFacingError(UNREADABLE_MESSAGE);
   if (entries.some(({ name }) => name === MANIFEST_ENTRY))
     throw new UserFacingError('This looks like a backup. Use “Restore a backup” for it.');
-  const yieldIfNeeded = createYielder();
   try {
     // The library inflates large entries in a Worker, which Hermes lacks, so it gets them stored.
     const documents = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });

@@ -21,7 +21,7 @@ function groupWinRecords<Subject>(
   listSubjects: (game: Game, team: Team) => (Subject | undefined)[],
 ): BreakdownEntry<Subject>[] {
   const entries = new Map<Subject, BreakdownEntry<Subject>>();
-  for (const game of games) {
+  for (const game of listPlayerGames(games, playerId)) {
     const team = findTeam(game.lineup, playerId);
     if (!team || game.status !== 'Finished') continue;
     for (const subject of listSubjects(game, team)) {
@@ -76,9 +76,10 @@ export function getPairRecords(
   firstId: string,
   secondId: string,
 ): Record<'together' | 'against', WinRecord> {
-  const entries = groupWinRecords(listPlayerGames(games, secondId), firstId, (game, team) => [
-    game.lineup[team].includes(secondId) ? 'together' : 'against',
-  ]);
+  const entries = groupWinRecords(games, firstId, (game, team) => {
+    const secondTeam = findTeam(game.lineup, secondId);
+    return [secondTeam && (secondTeam === team ? 'together' : 'against')];
+  });
   const getRecord = (subject: string) =>
     entries.find((entry) => entry.subject === subject) ?? { games: 0, wins: 0 };
   return { together: getRecord('together'), against: getRecord('against') };

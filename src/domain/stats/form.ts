@@ -1,6 +1,6 @@
-import { TEAMS } from '../game/teams';
 import type { Game } from '../game/types';
-import { memoizeByIdentity } from '../memoize';
+import { hasWon } from '../game/winning';
+import { listPlayerGames } from '../league';
 
 export type Outcome = 'won' | 'lost';
 
@@ -9,23 +9,11 @@ export interface Streak<Value> {
   readonly length: number;
 }
 
-const groupOutcomesByPlayer = memoizeByIdentity((games: readonly Game[]) => {
-  const outcomesByPlayer = new Map<string, Outcome[]>();
-  for (const { lineup, winner } of games.filter((game) => game.status === 'Finished')) {
-    for (const team of TEAMS) {
-      for (const playerId of lineup[team]) {
-        const outcomes = outcomesByPlayer.get(playerId) ?? [];
-        outcomes.push(winner === team ? 'won' : 'lost');
-        outcomesByPlayer.set(playerId, outcomes);
-      }
-    }
-  }
-  return outcomesByPlayer;
-});
-
 /** The outcomes of the player's finished games, oldest first. */
 export function listPlayerOutcomes(games: readonly Game[], playerId: string): readonly Outcome[] {
-  return groupOutcomesByPlayer(games).get(playerId) ?? [];
+  return listPlayerGames(games, playerId)
+    .filter((game) => game.status === 'Finished')
+    .map((game) => (hasWon(game, playerId) ? 'won' : 'lost'));
 }
 
 /** Run-length encodes `values`. */

@@ -1,7 +1,9 @@
+import { memoize } from 'es-toolkit';
 import { EMPTY_PLAYER_TALLY, getPlayerTally } from '../game/scoring';
-import { TEAMS } from '../game/teams';
 import type { ThrowKind } from '../game/throwKinds';
 import type { Game, PlayerTally } from '../game/types';
+import { hasWon } from '../game/winning';
+import { listPlayerGames } from '../league';
 import { memoizeByIdentity } from '../memoize';
 
 type Mutable<T> = { -readonly [Key in keyof T]: Mutable<T[Key]> };
@@ -44,12 +46,8 @@ function addTally(total: Mutable<PlayerTally>, tally: PlayerTally): void {
   }
 }
 
-function addGame(
-  stats: Mutable<PlayerStats>,
-  game: Game,
-  tally: PlayerTally,
-  isWinner: boolean,
-): void {
+function addGame(stats: Mutable<PlayerStats>, game: Game, playerId: string): void {
+  const tally = getPlayerTally(game, playerId);
   addTally(stats.overallTally, tally);
   if (game.status !== 'Finished') {
     stats.unfinishedGames += 1;
@@ -57,25 +55,19 @@ function addGame(
   }
   addTally(stats.finishedTally, tally);
   stats.games += 1;
-  if (isWinner) stats.wins += 1;
+  if (hasWon(game, playerId)) stats.wins += 1;
   if (game.rules.recording !== 'resultOnly') stats.pointGames += 1;
   if (game.rules.recording === 'everyThrow') stats.throwGames += 1;
 }
 
-const sumStatsByPlayer = memoizeByIdentity((games: readonly Game[]) => {
-  const statsByPlayer = new Map<string, Mutable<PlayerStats>>();
-  for (const game of games) {
-    for (const team of TEAMS) {
-      for (const playerId of game.lineup[team]) {
-        const stats = statsByPlayer.get(playerId) ?? createEmptyStats();
-        addGame(stats, game, getPlayerTally(game, playerId), game.winner === team);
-        statsByPlayer.set(playerId, stats);
-      }
-    }
-  }
-  return statsByPlayer;
-});
+const getStatsSummer = memoizeByIdentity((games: readonly Game[]) =>
+  memoize((playerId: string): PlayerStats => {
+    const stats = createEmptyStats();
+    for (const game of listPlayerGames(games, playerId)) addGame(stats, game, playerId);
+    return stats;
+  }),
+);
 
 export function getPlayerStats(games: readonly Game[], playerId: string): PlayerStats {
-  return sumStatsByPlayer(games).get(playerId) ?? createEmptyStats();
+  return getStatsSummer(games)(playerId);
 }

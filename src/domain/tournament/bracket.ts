@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { getOpposingTeam } from '../game/teams';
 import type { Game } from '../game/types';
 import { indexGamesById } from '../league';
-import { createYielder } from '../scheduling';
+import { yieldIfNeeded } from '../scheduling';
 import type { Bracket, Match, MatchOutcome, MatchStatus } from './bracketTypes';
 import { rankRoundRobin } from './roundRobin';
 import { getRoundTitle, GRAND_FINAL_GROUP } from './roundTitles';
@@ -63,7 +63,6 @@ async function buildBracket(
   linkedGames: readonly (Game | undefined)[],
 ): Promise<Bracket> {
   const { format, entrants, links } = tournament;
-  const yieldIfNeeded = createYielder();
   const stage = await createStage(format, entrants.length);
   const outcomes = new Map<number, MatchOutcome>();
   const appliedLinks: MatchLink[] = [];

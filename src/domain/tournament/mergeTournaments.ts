@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { League } from '../league';
-import { createYielder } from '../scheduling';
+import { yieldIfNeeded } from '../scheduling';
 import { getBracket } from './bracket';
 import type { Tournament } from './types';
 
@@ -27,7 +27,6 @@ export async function mergeTournaments(
   incomingTournaments: readonly Tournament[],
   overwrittenIds: readonly string[] = [],
 ): Promise<Tournament[]> {
-  const yieldIfNeeded = createYielder();
   const changed: Tournament[] = [];
   for (const incoming of incomingTournaments) {
     const stored = league.tournaments.get(incoming.id);

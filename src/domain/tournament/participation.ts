@@ -1,5 +1,5 @@
 import { findActiveTable, type League } from '../league';
-import { createYielder } from '../scheduling';
+import { yieldIfNeeded } from '../scheduling';
 import { getBracket } from './bracket';
 import type { Bracket } from './bracketTypes';
 import type { Tournament } from './types';
@@ -28,7 +28,6 @@ export async function findRunningTournament(
 
 /** The tournaments that the player won, newest first. */
 export async function listTitles(league: League, playerId: string): Promise<Tournament[]> {
-  const yieldIfNeeded = createYielder();
   const titles: Tournament[] = [];
   for (const tournament of listPlayerTournaments(league, playerId)) {
     const { championIndex } = await getBracket(tournament, league.games);

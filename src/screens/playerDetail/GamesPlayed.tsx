@@ -1,5 +1,4 @@
-import type { Game } from '../../domain/game/types';
-import type { League } from '../../domain/league';
+import { listPlayerGames, type League } from '../../domain/league';
 import { ActionRow } from '../../ui/ListRow';
 import { RowSection } from '../../ui/Section';
 import { GameRow } from '../games/GameRow';
@@ -10,10 +9,10 @@ const PREVIEW_COUNT = 5;
 interface GamesPlayedProps {
   league: League;
   playerId: string;
-  games: readonly Game[];
 }
 
-export function GamesPlayed({ league, playerId, games }: GamesPlayedProps) {
+export function GamesPlayed({ league, playerId }: GamesPlayedProps) {
+  const games = listPlayerGames(league.games, playerId);
   const navigation = useStackNavigation();
   return (
     <RowSection title="Games played" note={games.length === 0 ? 'None yet.' : undefined}>

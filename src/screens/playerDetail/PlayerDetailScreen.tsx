@@ -1,4 +1,3 @@
-import { listPlayerGames } from '../../domain/league';
 import { listBestTables, listBestTeammates, MIN_SHARED_GAMES } from '../../domain/stats/breakdowns';
 import { getPlayerStats } from '../../domain/stats/playerStats';
 import { Deferred } from '../../ui/Deferred';
@@ -23,7 +22,6 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
   if (!player) return <DeletedScreen title={TITLE} />;
 
   const stats = getPlayerStats(league.games, player.id);
-  const games = listPlayerGames(league.games, player.id);
   return (
     <Screen title={TITLE} headerActions={<PlayerHeaderActions league={league} player={player} />}>
       <ScrollBody>
@@ -41,8 +39,8 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
           entries={listBestTables(league, player.id)}
         />
         <Deferred>
-          <GamesPlayed league={league} playerId={player.id} games={games} />
-          <PlayerInsights league={league} ratings={ratings} playerId={player.id} games={games} />
+          <GamesPlayed league={league} playerId={player.id} />
+          <PlayerInsights league={league} ratings={ratings} playerId={player.id} />
         </Deferred>
       </ScrollBody>
     </Screen>

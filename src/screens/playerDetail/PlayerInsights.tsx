@@ -1,6 +1,5 @@
 import { observeTitles } from '../../db/tournaments/tournamentQueries';
 import { formatDate } from '../../domain/format';
-import type { Game } from '../../domain/game/types';
 import type { League } from '../../domain/league';
 import { listPlayerRatings, type RatingHistory } from '../../domain/rating/ratingHistory';
 import { listRivals } from '../../domain/stats/breakdowns';
@@ -17,10 +16,9 @@ interface PlayerInsightsProps {
   league: League;
   ratings: RatingHistory;
   playerId: string;
-  games: readonly Game[];
 }
 
-export function PlayerInsights({ league, ratings, playerId, games }: PlayerInsightsProps) {
+export function PlayerInsights({ league, ratings, playerId }: PlayerInsightsProps) {
   const navigation = useStackNavigation();
   const titles = useQuery(observeTitles, playerId) ?? [];
   const openCompare = (secondId?: string) =>
@@ -41,7 +39,7 @@ export function PlayerInsights({ league, ratings, playerId, games }: PlayerInsig
         </RowSection>
       )}
       <RatingChart ratings={listPlayerRatings(ratings, playerId)} />
-      <RecentForm outcomes={listPlayerOutcomes(games, playerId)} />
+      <RecentForm outcomes={listPlayerOutcomes(league.games, playerId)} />
       <WinRecordRows
         title="Head to head"
         emptyNote="No finished games yet."

@@ -12,7 +12,7 @@ import type { Random } from './random';
 const BASE_POINT_CHANCE = 0.091;
 const THROW_INTERVAL_MS = 8000;
 
-export type GetSkill = (playerId: string) => number;
+type GetSkill = (playerId: string) => number;
 
 function simulateOutcome(
   game: Game,

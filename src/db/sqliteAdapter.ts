@@ -3,7 +3,7 @@ import { IncompatibleDatabaseError } from './errors';
 import { migrations, schema } from './schema';
 
 /** A flag outside the database that distinguishes a first install from an unknown schema version. */
-export interface CreationMarker {
+interface CreationMarker {
   readonly exists: boolean;
   create(): void;
 }

@@ -1,10 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, SPACE, TONES, useColors, type Tone } from './theme';
 
 const MAX_FONT_SCALE = 1.4;
 
-export function Badge({ label, tone = 'divider' }: { label: string; tone?: Tone }) {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'divider',
+}: {
+  label: string;
+  tone?: Tone;
+}) {
   const backgroundColor = useColors()[tone];
   return (
     <Text
@@ -16,7 +23,7 @@ export function Badge({ label, tone = 'divider' }: { label: string; tone?: Tone 
       {label}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { MaxFontScaleContext, Text } from './Text';
 import { createStyles, SPACE, type ColorName } from './theme';
 
-export interface DataTableRow {
+interface DataTableRow {
   header: string;
   headerColor?: ColorName;
   cells: readonly (string | number)[];

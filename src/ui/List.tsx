@@ -5,7 +5,7 @@ export function List<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
       initialNumToRender={8}
-      windowSize={9}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

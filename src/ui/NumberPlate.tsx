@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { createStyles, RADIUS } from './theme';
@@ -11,7 +12,11 @@ interface NumberPlateProps {
 const MIN_FONT_SIZE_WITH_HOLES = 40;
 
 /** A figure on a scoreboard plate. Large plates show the holes that they hang from. */
-export function NumberPlate({ value, fontSize = 24, isHighlighted }: NumberPlateProps) {
+export const NumberPlate = memo(function NumberPlate({
+  value,
+  fontSize = 24,
+  isHighlighted,
+}: NumberPlateProps) {
   const styles = useStyles();
   const isLarge = fontSize >= MIN_FONT_SIZE_WITH_HOLES;
   return (
@@ -34,7 +39,7 @@ export function NumberPlate({ value, fontSize = 24, isHighlighted }: NumberPlate
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   plate: {

@@ -34,7 +34,7 @@ export function prepareGameUpdate(store: Store, game: Game): RowChange {
 }
 
 /** Updates the game's row and its lineup, whose team sizes may differ from those of `stored`. */
-export function prepareLineupUpdate(store: Store, stored: Game, game: Game): RowChange[] {
+function prepareLineupUpdate(store: Store, stored: Game, game: Game): RowChange[] {
   const storedIds = encodeLineupRows(stored).map((row) => row.id);
   const rows = encodeLineupRows(game);
   return [

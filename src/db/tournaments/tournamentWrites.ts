@@ -18,7 +18,7 @@ import { planLinkRemoval } from './unlinking';
 
 export type TournamentSetup = Omit<Tournament, 'id' | 'createdAt' | 'links'>;
 
-export interface MatchReference {
+interface MatchReference {
   readonly tournamentId: string;
   readonly matchId: number;
 }

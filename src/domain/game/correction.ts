@@ -15,7 +15,7 @@ export type Correction =
       readonly thrown: Throw;
     };
 
-export interface CorrectionPlan {
+interface CorrectionPlan {
   readonly game: Game;
   readonly retiredActions: readonly Action[];
   /** Replacements for `retiredActions`, to be stored from the original game's `nextSeq` on. */

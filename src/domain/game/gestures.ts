@@ -12,7 +12,7 @@ export type Gesture =
   | { readonly type: 'swipe'; readonly deltaX: number; readonly deltaY: number }
   | { readonly type: 'longPress' };
 
-export type Intent =
+type Intent =
   | { readonly type: 'select'; readonly playerId: string }
   | { readonly type: 'record'; readonly thrown: Throw; readonly clearsSelection: boolean }
   | { readonly type: 'undo' }

@@ -1,4 +1,4 @@
-export interface ThrowKindDefinition {
+interface ThrowKindDefinition {
   readonly label: string;
   readonly pluralLabel: string;
   readonly description: string;

@@ -7,13 +7,13 @@ import { RatingModel, type Rating, type RatingLookup } from './RatingModel';
 
 const GAMES_PER_CHECKPOINT = 40;
 
-export interface RatingChange {
+interface RatingChange {
   readonly playerId: string;
   readonly before: Rating;
   readonly after: Rating;
 }
 
-export interface RatedGame {
+interface RatedGame {
   readonly game: Game;
   /** The belief before the game. */
   readonly advantage: Gaussian;

@@ -15,7 +15,7 @@ import { FORMULA_PATTERN } from './cells';
 import { formatIsoDate } from './dates';
 import { ROLE_LABELS } from './types';
 
-export type CsvRow = (string | number | null | undefined)[];
+type CsvRow = (string | number | null | undefined)[];
 
 const PLAYER_FIGURES = [RANK_SCORE_FIGURE, ...Object.values(TOTAL_FIGURES), ...HOUSE_FIGURES];
 

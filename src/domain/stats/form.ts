@@ -4,7 +4,7 @@ import { listPlayerGames } from '../league';
 
 export type Outcome = 'won' | 'lost';
 
-export interface Streak<Value> {
+interface Streak<Value> {
   readonly value: Value;
   readonly length: number;
 }

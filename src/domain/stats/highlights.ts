@@ -12,7 +12,7 @@ import { getCatchCount } from './rates';
 const MIN_COMEBACK_DEFICIT = 2;
 const MIN_RUN_POINTS = 2;
 
-export interface Highlight {
+interface Highlight {
   readonly title: string;
   readonly description: string;
 }

@@ -1,9 +1,8 @@
-import { memoize } from 'es-toolkit';
 import { EMPTY_PLAYER_TALLY, getPlayerTally } from '../game/scoring';
+import { listPlayerIds } from '../game/teams';
 import type { ThrowKind } from '../game/throwKinds';
 import type { Game, PlayerTally } from '../game/types';
 import { hasWon } from '../game/winning';
-import { listPlayerGames } from '../league';
 import { memoizeByIdentity } from '../memoize';
 
 type Mutable<T> = { -readonly [Key in keyof T]: Mutable<T[Key]> };
@@ -47,27 +46,32 @@ function addTally(total: Mutable<PlayerTally>, tally: PlayerTally): void {
 }
 
 function addGame(stats: Mutable<PlayerStats>, game: Game, playerId: string): void {
-  const tally = getPlayerTally(game, playerId);
-  addTally(stats.overallTally, tally);
-  if (game.status !== 'Finished') {
+  const isFinished = game.status === 'Finished';
+  addTally(isFinished ? stats.finishedTally : stats.overallTally, getPlayerTally(game, playerId));
+  if (!isFinished) {
     stats.unfinishedGames += 1;
     return;
   }
-  addTally(stats.finishedTally, tally);
   stats.games += 1;
   if (hasWon(game, playerId)) stats.wins += 1;
   if (game.rules.recording !== 'resultOnly') stats.pointGames += 1;
   if (game.rules.recording === 'everyThrow') stats.throwGames += 1;
 }
 
-const getStatsSummer = memoizeByIdentity((games: readonly Game[]) =>
-  memoize((playerId: string): PlayerStats => {
-    const stats = createEmptyStats();
-    for (const game of listPlayerGames(games, playerId)) addGame(stats, game, playerId);
-    return stats;
-  }),
-);
+const sumStatsByPlayer = memoizeByIdentity((games: readonly Game[]) => {
+  const statsByPlayer = new Map<string, Mutable<PlayerStats>>();
+  for (const game of games) {
+    for (const playerId of listPlayerIds(game.lineup)) {
+      const stats = statsByPlayer.get(playerId) ?? createEmptyStats();
+      addGame(stats, game, playerId);
+      statsByPlayer.set(playerId, stats);
+    }
+  }
+  // So far `overallTally` holds the unfinished games alone, so that each game is summed only once.
+  for (const stats of statsByPlayer.values()) addTally(stats.overallTally, stats.finishedTally);
+  return statsByPlayer;
+});
 
 export function getPlayerStats(games: readonly Game[], playerId: string): PlayerStats {
-  return getStatsSummer(games)(playerId);
+  return sumStatsByPlayer(games).get(playerId) ?? createEmptyStats();
 }

@@ -6,7 +6,7 @@ import type { Score } from '../../domain/game/types';
 import { FormTextField } from '../../ui/FormTextField';
 import { layout } from '../../ui/theme';
 
-export interface ScoreFormValues {
+interface ScoreFormValues {
   scoreA: string;
   scoreB: string;
 }

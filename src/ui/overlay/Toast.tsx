@@ -8,7 +8,7 @@ import { createStyles, HEADER_HEIGHT, layout, RADIUS, SPACE } from '../theme';
 const TOAST_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 8000;
 
-export interface ToastMessage {
+interface ToastMessage {
   text: string;
   isError?: boolean;
   /** Replaces `text` for screen readers. */

@@ -1,20 +1,19 @@
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { PROJECT_ROOT } from './runCommand';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 /** Returns the path of a script that plain Node can run. tsx needs WebAssembly, which --jitless lacks. */
 export function bundleScript(entryPath: string): string {
-  const outfile = path.join(
-    PROJECT_ROOT,
-    'node_modules/.cache',
-    `${path.parse(entryPath).name}.cjs`,
-  );
+  const outfile = path.join(createTemporaryDirectory(), 'script.cjs');
+  const sqlitePath = require.resolve('better-sqlite3');
   buildSync({
     entryPoints: [entryPath],
     outfile,
     bundle: true,
     platform: 'node',
-    external: ['better-sqlite3'],
+    // The native module cannot be bundled, and is not resolvable by name from `outfile`.
+    alias: { 'better-sqlite3': sqlitePath },
+    external: [sqlitePath],
     define: { 'process.env.NODE_ENV': '"production"' },
   });
   return outfile;

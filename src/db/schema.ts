@@ -83,9 +83,11 @@ export type Row<Name extends CollectionName> = { id: string } & {
   [Column in keyof (typeof COLUMNS)[Name]]: RawValue<(typeof COLUMNS)[Name][Column]>;
 };
 
-/** Extends the index on `game_id`, so that the end of a log is read without sorting all of it. */
-function addSeqToActionIndex(sql: string): string {
-  return sql.replace('on "actions" ("game_id")', 'on "actions" ("game_id", "seq")');
+/** With these, the end of a log is read without a sort, and game ids are listed without their rows. */
+function extendIndexes(sql: string): string {
+  return sql
+    .replace('on "actions" ("game_id")', 'on "actions" ("game_id", "seq")')
+    .replace('on "games" ("sort_key")', 'on "games" ("sort_key", "_status", "id")');
 }
 
 export const schema = appSchema({
@@ -98,7 +100,7 @@ export const schema = appSchema({
   ),
   // By default a batch of 1,000 operations drops and rebuilds every index, which makes a restore
   // quadratic in the size of the league.
-  unsafeSql: (sql, kind) => (kind === 'setup' ? addSeqToActionIndex(sql) : ''),
+  unsafeSql: (sql, kind) => (kind === 'setup' ? extendIndexes(sql) : ''),
 });
 
 /** Every schema version after 1 needs an entry: WatermelonDB cannot open an older file without it. */

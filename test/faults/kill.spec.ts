@@ -16,11 +16,8 @@ const SCORING_KILL_COUNT = 200;
 const LONG_WRITE_KILL_COUNT = 200;
 const MAX_KILL_DELAY_MS = 300;
 
-// The tests share one bundle file.
-test.describe.configure({ mode: 'default' });
-
 let scriptPath: string;
-test.beforeAll(() => {
+test.beforeEach(() => {
   scriptPath = bundleScript(path.join(__dirname, 'killTarget.ts'));
 });
 

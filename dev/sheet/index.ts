@@ -46,7 +46,7 @@ async function printGames(): Promise<void> {
         teamB: names.B,
         scoreA: score.A,
         scoreB: score.B,
-        chanceA: chancesByLine.get(line),
+        chanceA: Number(chancesByLine.get(line)?.toPrecision(12)),
       }),
     );
   }

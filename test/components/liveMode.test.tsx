@@ -68,6 +68,18 @@ describe('scoring', () => {
     expect(triggerHaptic).not.toHaveBeenCalled();
     logError.mockRestore();
   });
+
+  test('a retry after a failed write credits the same thrower', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    const { store } = await renderLiveMode();
+    failBatch(store.database.adapter.underlyingAdapter);
+    await pressButton('Cy');
+    await pressButton('Point');
+    await expectText(/^Not saved/);
+    await pressButton('Point');
+    await expectText('Cy – Point');
+    logError.mockRestore();
+  });
 });
 
 describe('undo', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -43,9 +43,8 @@ export function renderApp(store: Store, overrides: Partial<Services> = {}) {
 }
 
 export async function pressButton(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }, COLD_RENDER_TIMEOUT), {
-    nativeEvent: { pageX: 0, pageY: 0 },
-  });
+  const button = await screen.findByRole(role, { name }, COLD_RENDER_TIMEOUT);
+  await fireEventAsync.press(button, { nativeEvent: { pageX: 0, pageY: 0 } });
 }
 
 export async function expectText(text: string | RegExp) {

@@ -30,9 +30,9 @@ async function waitForControls(page: Page) {
 
 async function touchAtRandom({ page, touchscreen }: AppDriver, random: Random): Promise<void> {
   const { point, isInput } = random.pickItem(await waitForControls(page));
-  const roll = random.nextFloat();
-  if (roll < 0.01) return touchscreen.longPressPoint(point);
-  if (roll < 0.15)
+  const randomValue = random.nextFloat();
+  if (randomValue < 0.01) return touchscreen.longPressPoint(point);
+  if (randomValue < 0.15)
     return touchscreen.swipeFromPoint(
       { x: 195, y: 420 },
       -random.nextInt(120),

@@ -15,7 +15,7 @@ const DUPLICATED_INSERT: BatchOperation = [
   { id: 'duplicate', _status: 'created', _changed: '' },
 ];
 
-/** Makes SQLite itself fail at the last statement of one batch, so that it has to roll back. */
+/** Makes SQLite itself fail at the last statement of one batch, so that it has to randomValue back. */
 function failInsideBatch(store: Store, batchIndex: number): void {
   const adapter = store.database.adapter.underlyingAdapter;
   const runBatch = adapter.batch.bind(adapter);

@@ -42,7 +42,7 @@ export function revertImport(
       ...[...league.tables.values()].flatMap((table) => (table.photoUri === null ? [] : table.id)),
     ]);
     // A later import inherits the records that it still uses, and removes them when it is reverted.
-    const heirs = [...league.imports.values()]
+    const otherImports = [...league.imports.values()]
       .filter((other) => other !== sheetImport)
       .map((other) => {
         const ids = new Set(
@@ -68,7 +68,7 @@ export function revertImport(
       ...sheetImport.createdTableIds
         .filter((id) => !usedIds.has(id))
         .map((id) => prepareDelete('tables', id)),
-      ...heirs.map((heir) => prepareUpdate(importCodec, heir)),
+      ...otherImports.map((other) => prepareUpdate(importCodec, other)),
       prepareDelete('imports', importId),
     ]);
   });

@@ -20,14 +20,14 @@ function fillDown(rows: readonly SheetRow[], columnIndex: number | undefined): s
 }
 
 /** A lone player beside a game of three is one game with a typo, which must not become one against two. */
-function joinStrayRows(groups: readonly RowGroup[], columns: ColumnMap): RowGroup[] {
-  const isStray = ([row, ...others]: RowGroup) =>
+function joinOrphanRows(groups: readonly RowGroup[], columns: ColumnMap): RowGroup[] {
+  const isOrphanRow = ([row, ...others]: RowGroup) =>
     others.length === 0 && getCell(row, columns.team ?? columns.score) !== '';
   const joined: RowGroup[] = [];
   for (const group of groups) {
     const previous = joined.at(-1);
     const isSplitGame =
-      previous && previous.length + group.length === 4 && [previous, group].some(isStray);
+      previous && previous.length + group.length === 4 && [previous, group].some(isOrphanRow);
     if (isSplitGame) previous.push(...group);
     else joined.push(group);
   }
@@ -48,7 +48,7 @@ export function groupRowsByGame(rows: readonly SheetRow[], columns: ColumnMap): 
     if (group) group.push(row);
     else groups.set(key, [row]);
   }
-  return joinStrayRows([...groups.values()], columns);
+  return joinOrphanRows([...groups.values()], columns);
 }
 
 /** Without a team column, teammates are the rows that share a score. */

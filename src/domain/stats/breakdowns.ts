@@ -59,8 +59,7 @@ export function listBestTeammates(league: League, playerId: string): BreakdownEn
   );
 }
 
-/** The most frequent opponents. */
-export function listRivals(league: League, playerId: string): BreakdownEntry<Player>[] {
+export function listFrequentOpponents(league: League, playerId: string): BreakdownEntry<Player>[] {
   return groupWinRecords(league.games, playerId, (game, team) =>
     game.lineup[getOpposingTeam(team)].map((id) => league.players.get(id)),
   )

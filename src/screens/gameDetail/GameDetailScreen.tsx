@@ -11,8 +11,8 @@ import type { ScreenProps } from '../routes';
 import { DeletedScreen, LoadingScreen } from '../shared/FallbackScreens';
 import { useLeague, useQuery } from '../shared/useQuery';
 import { BoxScore } from './BoxScore';
+import { GameAnalysis } from './GameAnalysis';
 import { GameHeaderActions } from './GameHeaderActions';
-import { GameStory } from './GameStory';
 import { GameSummary } from './GameSummary';
 import { NextGameButtons } from './NextGameButtons';
 import { TimelineRow } from './TimelineRow';
@@ -36,7 +36,7 @@ export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
       ) : (
         <Section note="Only the result was recorded. It counts for wins, teammates and tables, and not for points or throw stats." />
       )}
-      <GameStory view={view} timeline={timeline} />
+      <GameAnalysis view={view} timeline={timeline} />
       {hasLog && (
         <Section
           title="Timeline"

@@ -13,7 +13,7 @@ import { layout } from '../../ui/theme';
 import { useStackNavigation } from '../routes';
 import { useQuery } from '../shared/useQuery';
 import { GameList } from './GameList';
-import { usePreloadPlayers } from './usePreloadPlayers';
+import { PlayersPreloader } from './PlayersPreloader';
 
 function FilteredGames({ page }: { page: GamePage }) {
   const [status, setStatus] = useState<GameStatus | null>(null);
@@ -45,7 +45,6 @@ function FilteredGames({ page }: { page: GamePage }) {
 export function GamesScreen() {
   const navigation = useStackNavigation();
   const page = useQuery(observeGameList);
-  usePreloadPlayers();
   return (
     <Screen
       title="Games"
@@ -73,7 +72,7 @@ export function GamesScreen() {
         />
       }
     >
-      {!page && <LoadingState />}
+      {page ? <PlayersPreloader /> : <LoadingState />}
       {page?.games.length === 0 && (
         <EmptyState
           icon="die"

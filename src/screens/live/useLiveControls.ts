@@ -59,8 +59,13 @@ export function useLiveControls({ game, players }: GameView) {
   }
 
   function submitThrow(thrown: Throw, clearsSelection = true) {
+    const previousId = selectedIdRef.current;
     if (clearsSelection) selectThrower(null);
-    reportWrite(recordThrow(store, game.id, thrown));
+    recordThrow(store, game.id, thrown).then(showSaved, (error: unknown) => {
+      // Otherwise a retry would credit another player.
+      selectThrower(selectedIdRef.current ?? previousId);
+      showFailed(error);
+    });
   }
 
   function submitOutcome(outcome: ThrowOutcome) {

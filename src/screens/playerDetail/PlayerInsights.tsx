@@ -2,7 +2,7 @@ import { observeTitles } from '../../db/tournaments/tournamentQueries';
 import { formatDate } from '../../domain/format';
 import type { League } from '../../domain/league';
 import { listPlayerRatings, type RatingHistory } from '../../domain/rating/ratingHistory';
-import { listRivals } from '../../domain/stats/breakdowns';
+import { listFrequentOpponents } from '../../domain/stats/breakdowns';
 import { listPlayerOutcomes } from '../../domain/stats/form';
 import { ActionRow } from '../../ui/ListRow';
 import { RowSection } from '../../ui/Section';
@@ -43,7 +43,7 @@ export function PlayerInsights({ league, ratings, playerId }: PlayerInsightsProp
       <WinRecordRows
         title="Head to head"
         emptyNote="No finished games yet."
-        entries={listRivals(league, playerId)}
+        entries={listFrequentOpponents(league, playerId)}
         onSelect={({ id }) => openCompare(id)}
       />
       <ActionRow icon="balance" title="Compare with another player" onPress={() => openCompare()} />

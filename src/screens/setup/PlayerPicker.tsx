@@ -38,6 +38,9 @@ export function PlayerPicker({
   const [chipCount, setChipCount] = useState(pageSize);
   const players = useMemo(() => listPlayersByRecency(league), [league]);
   const matches = filterByName(players, text).filter(({ id }) => !excludedIds.includes(id));
+  const visibleMatches = matches.filter(
+    ({ id }, index) => index < chipCount || getPickedColor?.(id),
+  );
   const exactMatch = findByName(league.players.values(), text);
 
   function pickPlayer(player: Player) {
@@ -80,7 +83,7 @@ export function PlayerPicker({
       />
       <NameSuggestions league={league} name={text} onPick={pickPlayer} />
       <View style={layout.wrap}>
-        {matches.slice(0, chipCount).map((player) => {
+        {visibleMatches.map((player) => {
           const pickedColor = getPickedColor?.(player.id);
           return (
             <Chip
@@ -92,7 +95,7 @@ export function PlayerPicker({
             />
           );
         })}
-        {matches.length > chipCount && (
+        {matches.length > visibleMatches.length && (
           <Chip
             label="Show more"
             icon="expand"

@@ -31,6 +31,8 @@ function describeState({ status, game }: Match): string {
 export function MatchCard({ view: { league, tournament }, match, onSelect }: MatchCardProps) {
   const styles = useStyles();
   const { status, entrantIndexes } = match;
+  if (match.byes.A && match.byes.B) return <View style={{ width: CARD_WIDTH }} />;
+
   const cardStyle = [
     styles.card,
     status === 'ready' && styles.readyCard,

@@ -11,15 +11,15 @@ import { RowSection } from '../../ui/Section';
 import { useRatings } from '../shared/useQuery';
 import { SwingChart } from './SwingChart';
 
-interface GameStoryProps {
+interface GameAnalysisProps {
   view: GameView;
   timeline: readonly TimelineEntry[];
 }
 
-export const GameStory = memo(function GameStory({
+export const GameAnalysis = memo(function GameAnalysis({
   view: { game, players },
   timeline,
-}: GameStoryProps) {
+}: GameAnalysisProps) {
   const ratings = useRatings();
   if (!ratings) return null;
 

@@ -93,6 +93,10 @@ describe('the same game is read from', () => {
       'a form’s responses',
       'Timestamp,Date played,Winners,Losers,Score\n2025-08-25 9:00,2025-08-23,Noé & Pia,Raj & Sol,7-4',
     ],
+    [
+      'a remark below a row per player',
+      'Player,Date,Game,Team,Score\nNoé & Pia,2025-08-23,1,A,7\nRaj & Sol,2025-08-23,1,B,4\nSee you Friday',
+    ],
     ['a title and empty rows', `Summer, so far\n\n${CLEAN_SHEET.replaceAll(',', ';')};;;\n`],
     ['tabs and CRLF', CLEAN_SHEET.replaceAll(',', '\t').replaceAll('\n', '\r\n')],
     [

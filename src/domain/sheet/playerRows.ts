@@ -38,12 +38,15 @@ function joinOrphanRows(groups: readonly RowGroup[], columns: ColumnMap): RowGro
 export function groupRowsByGame(rows: readonly SheetRow[], columns: ColumnMap): RowGroup[] {
   const gameLabels = fillDown(rows, columns.game);
   const dates = fillDown(rows, columns.date);
+  const hasMergedCells =
+    rows.filter((row) => getCell(row, columns.game) === '').length >= rows.length / 2;
+  // A remark below the table can fall in the player column, and must not join the last game.
+  const isNote = (row: SheetRow) =>
+    getCell(row, columns.player) === '' ||
+    (!hasMergedCells && row.cells.filter(Boolean).length === 1);
   const groups = new Map<string, RowGroup>();
   for (const [index, row] of rows.entries()) {
-    const key =
-      getCell(row, columns.player) === ''
-        ? String(row.line)
-        : [dates[index], gameLabels[index]].join('\n');
+    const key = isNote(row) ? String(row.line) : [dates[index], gameLabels[index]].join('\n');
     const group = groups.get(key);
     if (group) group.push(row);
     else groups.set(key, [row]);

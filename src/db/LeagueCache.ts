@@ -16,7 +16,7 @@ const LEAGUE_COLLECTIONS: CollectionName[] = [
   'imports',
   'games',
 ];
-const GAMES_PER_QUERY = 200;
+const GAMES_PER_QUERY = 100;
 
 /** Loads the league on first use, then refetches only the records that batches have changed. */
 export class LeagueCache {

@@ -75,7 +75,9 @@ export async function readBackup(
     await yieldIfNeeded();
     if (table.hasPhoto) archive.verifyChecksum(getPhotoEntryName(table.id));
   }
+  await yieldIfNeeded();
   assertReferencesValid(league, gamesByFile.flat());
+  await yieldIfNeeded();
 
   return {
     ...league,

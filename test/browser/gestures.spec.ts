@@ -75,26 +75,31 @@ test('a mouse drag from a chip is a swipe and no click', async ({ app, page }) =
   await app.expectLog(['Ava – Miss']);
 });
 
-test('a double tap on Start creates one game and no throw', async ({ app }) => {
-  await app.tapButtons('New game');
-  await app.enterNames(['Ava', 'Ben', 'Cy']);
-  await app.doubleTapButton('Start', 'Undo');
-  await app.tapButtons('Log');
-  await app.expectText('No throws yet');
-  await app.tapButtons('Menu', 'Exit');
-  await expect(app.getButton(/, In progress,/)).toHaveCount(1);
-});
+test.describe('double taps', () => {
+  // Before the first tap, so that no timer from the real clock fires while this one is paused.
+  test.beforeEach(({ page }) => page.clock.install());
 
-test('a double tap on More records no team point', async ({ app }) => {
-  await app.startGame();
-  await app.doubleTapButton('More', 'Close');
-  await app.tapButtons('Close');
-  await app.expectScore(0, 0);
-});
+  test('a double tap on Start creates one game and no throw', async ({ app }) => {
+    await app.tapButtons('New game');
+    await app.enterNames(['Ava', 'Ben', 'Cy']);
+    await app.doubleTapButton('Start', 'Undo');
+    await app.tapButtons('Log');
+    await app.expectText('No throws yet');
+    await app.tapButtons('Menu', 'Exit');
+    await expect(app.getButton(/, In progress,/)).toHaveCount(1);
+  });
 
-test('a double tap on the winning point does not confirm the win', async ({ app }) => {
-  await app.startGame({ scoreLimit: 1, winByTwo: false });
-  await app.doubleTapButton('Point', 'Confirm');
-  await app.tapButtons('Undo last action');
-  await app.expectText('Undone: Ava – Point');
+  test('a double tap on More records no team point', async ({ app }) => {
+    await app.startGame();
+    await app.doubleTapButton('More', 'Close');
+    await app.tapButtons('Close');
+    await app.expectScore(0, 0);
+  });
+
+  test('a double tap on the winning point does not confirm the win', async ({ app }) => {
+    await app.startGame({ scoreLimit: 1, winByTwo: false });
+    await app.doubleTapButton('Point', 'Confirm');
+    await app.tapButtons('Undo last action');
+    await app.expectText('Undone: Ava – Point');
+  });
 });

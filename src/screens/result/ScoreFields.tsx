@@ -4,6 +4,7 @@ import { getResultScoreError, MAX_RESULT_SCORE } from '../../domain/game/result'
 import { mapTeams, TEAMS, type ByTeam } from '../../domain/game/teams';
 import type { Score } from '../../domain/game/types';
 import { FormTextField } from '../../ui/FormTextField';
+import { MaxFontScaleContext } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 
 interface ScoreFormValues {
@@ -28,15 +29,17 @@ export function ScoreFields({ teamNames }: { teamNames: ByTeam<string> }) {
     <View style={[layout.columns, { alignItems: 'flex-end' }]}>
       {TEAMS.map((team) => (
         <View key={team} style={layout.fill}>
-          <FormTextField
-            control={control}
-            name={`score${team}`}
-            rules={{ validate: validateScore, deps: ['scoreA', 'scoreB'] }}
-            label={`${teamNames[team]} score`}
-            inputMode="numeric"
-            maxLength={String(MAX_RESULT_SCORE).length}
-            selectTextOnFocus
-          />
+          <MaxFontScaleContext value={1.2}>
+            <FormTextField
+              control={control}
+              name={`score${team}`}
+              rules={{ validate: validateScore, deps: ['scoreA', 'scoreB'] }}
+              label={`${teamNames[team]} score`}
+              inputMode="numeric"
+              maxLength={String(MAX_RESULT_SCORE).length}
+              selectTextOnFocus
+            />
+          </MaxFontScaleContext>
         </View>
       ))}
     </View>

@@ -2,11 +2,12 @@ import { omit } from 'es-toolkit';
 import { ArchiveWriter } from '../../domain/backup/ArchiveWriter';
 import { getGamesEntryName, getPhotoEntryName, LEAGUE_ENTRY } from '../../domain/backup/format';
 import { encodeGameRecord } from '../../domain/backup/gameRecords';
+import { listIds } from '../../domain/ids';
 import type { Table } from '../../domain/league';
 import { yieldIfNeeded, type ProgressListener } from '../../domain/scheduling';
 import { formatIsoDate } from '../../domain/sheet/dates';
 import type { OutgoingFile } from '../../services';
-import { listIds, mapGameBatches } from '../games/gameBatches';
+import { mapGameBatches } from '../games/gameBatches';
 import { fetchGamesWithActions } from '../games/gameReads';
 import type { Store } from '../store';
 

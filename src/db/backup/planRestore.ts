@@ -3,6 +3,7 @@ import { matchBackup, type BackupMatch } from '../../domain/backup/matchRecords'
 import type { Backup } from '../../domain/backup/readBackup';
 import { areActionsEqual } from '../../domain/game/actions';
 import type { Game, GameWithActions } from '../../domain/game/types';
+import { listIds } from '../../domain/ids';
 import type { League } from '../../domain/league';
 import { yieldIfNeeded, type ProgressListener } from '../../domain/scheduling';
 import {
@@ -10,7 +11,6 @@ import {
   selectConflictingTournaments,
 } from '../../domain/tournament/mergeTournaments';
 import type { Tournament } from '../../domain/tournament/types';
-import { listIds } from '../games/gameBatches';
 import { fetchGamesWithActions } from '../games/gameReads';
 import type { Store } from '../store';
 

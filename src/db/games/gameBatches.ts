@@ -36,7 +36,3 @@ export async function mapGameBatches<Result>(
   }
   return results;
 }
-
-export function listIds(records: readonly { readonly id: string }[]): string[] {
-  return records.map((record) => record.id);
-}

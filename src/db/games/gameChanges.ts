@@ -1,5 +1,6 @@
 import { areActionsEqual } from '../../domain/game/actions';
 import type { Game, GameWithActions } from '../../domain/game/types';
+import { listIds } from '../../domain/ids';
 import { actionCodec } from '../codecs';
 import {
   fetchIds,
@@ -72,7 +73,7 @@ export async function prepareGamesDelete(
   store: Store,
   games: readonly Game[],
 ): Promise<RowChange[]> {
-  const gameIds = games.map((game) => game.id);
+  const gameIds = listIds(games);
   const actionIds = await fetchIds(store.database, 'actions', matchAnyOf('game_id', gameIds));
   return [
     ...actionIds.map((id) => prepareDelete('actions', id)),

@@ -8,7 +8,7 @@ import { fetchEntityMap, matchAnyOf, observeQuery } from '../rows';
 import type { Store } from '../store';
 import { fetchGames, fetchLog, fetchRecentActions } from './gameReads';
 
-// The cost of each query in this file is independent of the size of the league.
+// The first page and the views of one game bypass the league cache, so their cost is constant.
 
 const FIRST_PAGE_SIZE = 10;
 const RECENT_ACTION_COUNT = 10;

@@ -2,6 +2,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import { groupBy } from 'es-toolkit';
 import { UserFacingError } from '../../domain/errors';
 import type { Action, Game, GameWithActions } from '../../domain/game/types';
+import { listIds } from '../../domain/ids';
 import { compareGames } from '../../domain/league';
 import { actionCodec } from '../codecs';
 import { fetchEntities, fetchRows, matchAnyOf } from '../rows';
@@ -9,7 +10,7 @@ import { decodeGame } from './gameCodec';
 
 export async function fetchGames(database: Database, ...clauses: Q.Clause[]): Promise<Game[]> {
   const rows = await fetchRows(database, 'games', ...clauses);
-  const gameIds = rows.map((row) => row.id);
+  const gameIds = listIds(rows);
   const lineupRows = await fetchRows(database, 'game_players', matchAnyOf('game_id', gameIds));
   const lineupRowsByGame = groupBy(lineupRows, (row) => row.game_id);
   return rows.map((row) => decodeGame(row, lineupRowsByGame[row.id] ?? []));

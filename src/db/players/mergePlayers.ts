@@ -1,10 +1,11 @@
 import { UserFacingError } from '../../domain/errors';
+import { listIds } from '../../domain/ids';
 import { listPlayerGames } from '../../domain/league';
 import { getMergeRefusal } from '../../domain/mergeRefusal';
 import type { ProgressListener } from '../../domain/scheduling';
 import { listPlayerTournaments } from '../../domain/tournament/participation';
 import { playerCodec, tournamentCodec } from '../codecs';
-import { listIds, mapGameBatches } from '../games/gameBatches';
+import { mapGameBatches } from '../games/gameBatches';
 import { preparePlayerReplacement } from '../games/gameWrites';
 import { commitChanges, prepareDelete, prepareUpdate } from '../rows';
 import type { Store } from '../store';

@@ -1,4 +1,5 @@
 import type { Game } from '../../domain/game/types';
+import { listIds } from '../../domain/ids';
 import type { League } from '../../domain/league';
 import type { ProgressListener } from '../../domain/scheduling';
 import { formatIsoDate } from '../../domain/sheet/dates';
@@ -14,7 +15,7 @@ import {
 } from '../../domain/sheet/exportRows';
 import { rankPlayers } from '../../domain/stats/standings';
 import type { OutgoingFile } from '../../services';
-import { listIds, mapGameBatches } from '../games/gameBatches';
+import { mapGameBatches } from '../games/gameBatches';
 import { fetchGamesWithActions } from '../games/gameReads';
 import type { Store } from '../store';
 

@@ -1,10 +1,11 @@
+import { listIds } from '../../domain/ids';
 import { createPlayer, listActiveTables, type SheetImport } from '../../domain/league';
 import type { ProgressListener } from '../../domain/scheduling';
 import { buildImportedGames } from '../../domain/sheet/buildGames';
 import { planImport, type NameAliases } from '../../domain/sheet/planImport';
 import type { SheetGame } from '../../domain/sheet/types';
 import { importCodec, playerCodec, tableCodec } from '../codecs';
-import { listIds, mapGameBatches } from '../games/gameBatches';
+import { mapGameBatches } from '../games/gameBatches';
 import { prepareGameInsert } from '../games/gameChanges';
 import { commitChanges, prepareInsert } from '../rows';
 import type { Store } from '../store';

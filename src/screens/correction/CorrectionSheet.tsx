@@ -10,8 +10,9 @@ import { Sheet } from '../../ui/overlay/Sheet';
 import { useShowToast } from '../../ui/overlay/Toast';
 import { layout } from '../../ui/theme';
 import { useStore } from '../shared/appContext';
-import { useConfirmWarnings, useRunTask } from '../shared/useTask';
+import { useRunTask } from '../shared/useTask';
 import { ThrowEditor } from './ThrowEditor';
+import { useConfirmCorrection } from './useConfirmCorrection';
 
 const TITLE_PREFIXES = {
   replace: 'Fix',
@@ -29,10 +30,7 @@ export function CorrectionSheet({ view, action, onClose }: CorrectionSheetProps)
   const store = useStore();
   const runTask = useRunTask();
   const showToast = useShowToast();
-  const confirmWarnings = useConfirmWarnings({
-    title: 'Change the result?',
-    confirmLabel: 'Make the change',
-  });
+  const confirmWarnings = useConfirmCorrection();
   const [operation, setOperation] = useState<keyof typeof TITLE_PREFIXES>('replace');
 
   function submitCorrection(correction: Correction) {

@@ -10,6 +10,7 @@ import { ActionRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { Section } from '../../ui/Section';
+import { useConfirmCorrection } from '../correction/useConfirmCorrection';
 import { ScoreSheet } from '../result/ScoreSheet';
 import { useStackNavigation } from '../routes';
 import { PlayerPicker } from '../setup/PlayerPicker';
@@ -58,10 +59,7 @@ export function EditGameSheet({ league, game, onClose }: EditGameSheetProps) {
   const navigation = useStackNavigation();
   const runTask = useRunTask();
   const confirmReopen = useConfirmWarnings({ title: 'Reopen this game?', confirmLabel: 'Reopen' });
-  const confirmScore = useConfirmWarnings({
-    title: 'Change the result?',
-    confirmLabel: 'Make the change',
-  });
+  const confirmScore = useConfirmCorrection();
   const [isEditingScore, setIsEditingScore] = useState(false);
   const [replacedId, setReplacedId] = useState<string>();
 
